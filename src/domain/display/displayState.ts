@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const displaySizeSchema = z.object({ width: z.int(), height: z.int() });
+export type DisplaySize = z.infer<typeof displaySizeSchema>;
+
+/** Null means that the physical value applies. */
+export const displayOverridesSchema = z.object({
+  size: displaySizeSchema.nullable(),
+  density: z.int().nullable(),
+});
+export type DisplayOverrides = z.infer<typeof displayOverridesSchema>;
+
+export const displayMetricsSchema = z.object({ size: displaySizeSchema, density: z.int() });
+export type DisplayMetrics = z.infer<typeof displayMetricsSchema>;
+
+export interface DisplayState {
+  physical: DisplayMetrics;
+  current: DisplayMetrics;
+}
+
+/** Android's smallest supported screen width. System UI is clipped below it. */
+export const MIN_USABLE_WIDTH_DP = 320;
+
+const BASELINE_DENSITY = 160;
+
+export function isSameSize(first: DisplaySize, second: DisplaySize): boolean {
+  return first.width === second.width && first.height === second.height;
+}
+
+export function isSameMetrics(first: DisplayMetrics, second: DisplayMetrics): boolean {
+  return isSameSize(first.size, second.size) && first.density === second.density;
+}
+
+/** Android clears an override that equals the physical value. */
+export function getOverrides({ physical, current }: DisplayState): DisplayOverrides {
+  return {
+    size: isSameSize(current.size, physical.size) ? null : current.size,
+    density: current.density === physical.density ? null : current.density,
+  };
+}
+
+export function getSmallestWidthDp({ size, density }: DisplayMetrics): number {
+  return Math.floor((Math.min(size.width, size.height) * BASELINE_DENSITY) / density);
+}
