@@ -1,6 +1,7 @@
 import { createDataView } from '../../bytes';
 
-const SMALL_PRIME_LIMIT = 0x10000;
+/** Removes 88% of the odd candidates. The sieve runs in one step, so a higher limit blocks longer. */
+const SMALL_PRIME_LIMIT = 0x4000;
 
 /** About 1 in 355 odd 1024-bit numbers is prime, so a window rarely holds none. */
 const WINDOW_CANDIDATE_COUNT = 2048;
@@ -30,7 +31,7 @@ export function sieveCandidateOffsets(startBytes: Uint8Array, smallPrimes: numbe
   const isComposite = new Uint8Array(WINDOW_CANDIDATE_COUNT);
 
   for (const prime of smallPrimes) {
-    // Intermediate values stay below 2^48, so Number arithmetic is exact.
+    // Intermediate values stay below 2^46, so Number arithmetic is exact.
     const remainder = words.reduce((carry, word) => (carry * 0x100000000 + word) % prime, 0);
     const distance = (prime - remainder) % prime;
     const firstOffset = distance % 2 === 0 ? distance : distance + prime;
