@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseBanner } from '@/protocols/adb/banner';
 import { AdbCommand, decodeHeader, encodeHeader } from '@/protocols/adb/packet';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_CAPTURED_OUTPUT_BYTES } from '@/domain/commands/shellResult';
 import { createOutputCollector } from '@/protocols/adb/outputCollector';

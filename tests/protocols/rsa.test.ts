@@ -1,5 +1,5 @@
 import { adbGeneratePublicKey } from '@yume-chan/adb';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkPrimeSync, createHash, createPrivateKey, sign, verify } from 'node:crypto';
 
 import { encodeAdbPublicKey } from '@/protocols/adb/rsa/adbPublicKey';
