@@ -19,6 +19,7 @@ import { applyScenario, type Scenario } from './scenarios';
 import { createSimulatedAccess, type SimulatedAccess } from './simulatedAccess';
 import { createSimulatedFiles, type SimulatedFiles } from './simulatedFiles';
 import { loadState } from './storedState';
+import { createUsbBus, type UsbBus } from './usb/usbBus';
 
 const PHONE_STORAGE_KEY = 'simulator/phone';
 
@@ -38,6 +39,7 @@ export interface Simulator {
   phone: SimulatedPhone;
   access: SimulatedAccess;
   files: SimulatedFiles;
+  usb: UsbBus;
   /** The system screens that the app opened, oldest first. */
   openedScreens: readonly SystemScreen[];
   /** Reports changes of the phone, its access, its prompts and `openedScreens`. */
@@ -61,6 +63,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
   const phone = createSimulatedPhone({ profile, storage, storageKey: PHONE_STORAGE_KEY });
   const access = createSimulatedAccess(phone, storage, changes.emitEvent);
   const files = createSimulatedFiles(storage, changes.emitEvent);
+  const usb = createUsbBus({ storage, attachedTargetIds: scenario === 'default' ? ['pixel'] : [] });
   if (isFirstStart) {
     applyScenario(scenario, access);
     phone.notifyStateChanged();
@@ -81,14 +84,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
       openedScreens.push(screen);
       changes.emitEvent();
     }),
-    usbTransport: {
-      isHostSupported: () => true,
-      listDevices: async () => [],
-      subscribeToDeviceEvents: () => () => undefined,
-      requestPermission: async () => false,
-      getSerialNumber: (deviceName) => Promise.reject(new Error(`no deviceName ${deviceName}`)),
-      openDevice: (deviceName) => Promise.reject(new Error(`no deviceName ${deviceName}`)),
-    },
+    usbTransport: usb.transport,
   };
 
   return {
@@ -96,6 +92,7 @@ export function createSimulator(options: SimulatorOptions): Simulator {
     phone,
     access,
     files,
+    usb,
     openedScreens,
     subscribeToChanges: changes.addListener,
   };
