@@ -2,6 +2,8 @@ import { createInitialPackages } from './packages/initialPackages';
 import type { PhoneProfile } from './phoneProfiles';
 import type { PhoneState } from './phoneState';
 
+export const DEFAULT_STORAGE_CAPACITY_BYTES = 24 * 1024 ** 3;
+
 function createProperties(profile: PhoneProfile): Record<string, string> {
   const { manufacturer, model, device, serial, androidVersion, buildId, abis } = profile;
   const brand = manufacturer.toLowerCase();
@@ -73,7 +75,7 @@ export function createInitialState(profile: PhoneProfile): PhoneState {
     packages: createInitialPackages(profile),
     roles: profile.roles,
     files: {},
-    storageCapacityBytes: 24 * 1024 ** 3,
+    storageCapacityBytes: DEFAULT_STORAGE_CAPACITY_BYTES,
     installSessions: {},
     nextInstallSessionId: 1_048_201,
     backgroundJobs: [],
