@@ -1,4 +1,4 @@
-import { assert, asyncProperty, string } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { quoteShellArgument } from '@/domain/commands/commandLine';
 
@@ -39,8 +39,8 @@ test.each([
 });
 
 test('a quoted argument reaches the command unchanged', async () => {
-  await assert(
-    asyncProperty(string(), async (value) => {
+  await fc.assert(
+    fc.asyncProperty(fc.string(), async (value) => {
       await runCommand(phone, `settings put global key ${quoteShellArgument(value)}`);
 
       expect(phone.state.settings.key).toBe(value);
@@ -93,7 +93,7 @@ test('a file keeps its size and only its first 4 KiB', () => {
 test('a scripted reply answers only the next matching command', async () => {
   phone.scriptReply('id', { exitCode: 9 });
 
-  const exitCodes = [];
+  const exitCodes: number[] = [];
   for (const command of ['true', 'id', 'id']) {
     exitCodes.push((await runCommand(phone, command)).exitCode);
   }
