@@ -63,3 +63,8 @@ export function buildGuardedDisplayCommand(change: GuardedDisplayChange): string
 export function buildRevertDisplayCommand(markerPath: string, previous: DisplayOverrides): string {
   return chainCommands(buildSetDisplayCommand(previous), buildDeleteFilesCommand(markerPath));
 }
+
+/** For the user to run on a computer when the display cannot be reverted from the phone. */
+export function buildAdbResetDisplayCommand(): string {
+  return buildCommandLine('adb', 'shell', buildSetDisplayCommand({ size: null, density: null }));
+}

@@ -42,3 +42,38 @@ export function getOverrides({ physical, current }: DisplayState): DisplayOverri
 export function getSmallestWidthDp({ size, density }: DisplayMetrics): number {
   return Math.floor((Math.min(size.width, size.height) * BASELINE_DENSITY) / density);
 }
+
+/** The metrics that `requested` results in, unless Android clamps the size. */
+export function predictMetrics(
+  { physical, current }: DisplayState,
+  { size, density }: Partial<DisplayOverrides>,
+): DisplayMetrics {
+  return {
+    size: size === undefined ? current.size : (size ?? physical.size),
+    density: density === undefined ? current.density : (density ?? physical.density),
+  };
+}
+
+/** The request that turns the current metrics into `target`, without the fields that are equal. */
+export function createDisplayRequest(
+  { physical, current }: DisplayState,
+  target: DisplayMetrics,
+): Partial<DisplayOverrides> {
+  const overrides = getOverrides({ physical, current: target });
+  return {
+    ...(!isSameSize(current.size, target.size) && { size: overrides.size }),
+    ...(current.density !== target.density && { density: overrides.density }),
+  };
+}
+
+/** Android clamps a size silently, so any new size counts as the requested one. */
+export function isRequestApplied(
+  previous: DisplayState,
+  requested: Partial<DisplayOverrides>,
+  current: DisplayMetrics,
+): boolean {
+  const expected = predictMetrics(previous, requested);
+  const isSizeApplied =
+    isSameSize(current.size, expected.size) || !isSameSize(current.size, previous.current.size);
+  return isSizeApplied && current.density === expected.density;
+}

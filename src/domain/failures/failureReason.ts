@@ -4,12 +4,24 @@ import {
   type ShellResult,
 } from '@/domain/commands/shellResult';
 
-import { SYSTEM_FAILURE_PATTERNS, type SystemFailureReason } from './systemFailures';
+import {
+  SYSTEM_FAILURE_PATTERNS,
+  SYSTEM_FAILURES_FIXED_BY_ROOT,
+  type SystemFailureReason,
+} from './systemFailures';
 
 export type FailureReason = SystemFailureReason;
 
 /** The first match wins, so specific patterns precede general ones. */
 const FAILURE_PATTERNS: readonly [RegExp, FailureReason][] = [...SYSTEM_FAILURE_PATTERNS];
+
+const FAILURES_FIXED_BY_ROOT: readonly FailureReason[] = [...SYSTEM_FAILURES_FIXED_BY_ROOT];
+
+const ACCESS_FAILURES: readonly FailureReason[] = [
+  'channelLost',
+  'noElevatedAccess',
+  'secureSettingsUnavailable',
+];
 
 /** Names the cause of a command that did not have its effect. Both streams count. */
 export function classifyFailure(result: ShellResult, deviceSerial?: string): FailureReason {
@@ -26,4 +38,13 @@ export function classifyFailure(result: ShellResult, deviceSerial?: string): Fai
       return matchedReason ?? (hasExitedWithoutError(result) ? 'noEffect' : 'commandFailed');
     }
   }
+}
+
+export function isFixedByRoot(reason: FailureReason): boolean {
+  return FAILURES_FIXED_BY_ROOT.includes(reason);
+}
+
+/** True when the next step is on the Access screen. */
+export function isAccessFailure(reason: FailureReason): boolean {
+  return ACCESS_FAILURES.includes(reason);
 }

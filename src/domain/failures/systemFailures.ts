@@ -32,3 +32,9 @@ export const SYSTEM_FAILURE_PATTERNS: readonly [RegExp, SystemFailureReason][] =
     'unsupportedCommand',
   ],
 ];
+
+export const SYSTEM_FAILURES_FIXED_BY_ROOT: readonly SystemFailureReason[] = [
+  'permissionDenied',
+  'safeModeNeedsRoot',
+  'vendorRestriction',
+];

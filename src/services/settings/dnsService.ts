@@ -1,0 +1,40 @@
+import { resolveDnsMode, type DnsMode, type DnsState } from '@/domain/dns/dnsState';
+import { hostnameSchema } from '@/domain/dns/hostname';
+import {
+  DNS_DEFAULT_MODE_KEY,
+  DNS_MODE_KEY,
+  DNS_SPECIFIER_KEY,
+  type SettingAssignment,
+} from '@/domain/settings/globalSettings';
+import type { DeviceShell } from '@/ports/deviceShell';
+
+import type { GlobalSettingsService } from './globalSettingsService';
+
+export type DnsRequest =
+  { mode: Exclude<DnsMode, 'hostname'> } | { mode: 'hostname'; hostname: string };
+
+export interface DnsService {
+  readDnsState(shell: DeviceShell): Promise<DnsState>;
+  /** Resolves the assignments that undo the change. */
+  applyDns(shell: DeviceShell, request: DnsRequest): Promise<SettingAssignment[]>;
+}
+
+export function createDnsService(globalSettings: GlobalSettingsService): DnsService {
+  return {
+    async readDnsState(shell) {
+      const [mode, defaultMode, specifier] = await Promise.all([
+        globalSettings.readSetting(shell, DNS_MODE_KEY),
+        globalSettings.readSetting(shell, DNS_DEFAULT_MODE_KEY),
+        globalSettings.readSetting(shell, DNS_SPECIFIER_KEY),
+      ]);
+      return { mode: resolveDnsMode(mode, defaultMode), hostname: specifier || null };
+    },
+    async applyDns(shell, request) {
+      const assignments: SettingAssignment[] = [{ key: DNS_MODE_KEY, value: request.mode }];
+      if (request.mode === 'hostname') {
+        assignments.push({ key: DNS_SPECIFIER_KEY, value: hostnameSchema.parse(request.hostname) });
+      }
+      return globalSettings.writeSettings(shell, assignments);
+    },
+  };
+}
