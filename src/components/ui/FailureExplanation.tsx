@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OperationError } from '@/domain/failures/operationError';
+
+import { CommandBlock } from './CommandBlock';
+import { Text } from './Text';
+
+/** The cause, the next step, and the raw output below them. */
+export function FailureExplanation({ error }: { error: OperationError }): ReactElement {
+  const { t } = useTranslation();
+  const { reason, command, output } = error;
+  return (
+    <>
+      <Text color="textSecondary">
+        <Text>{t(`failures.${reason}.cause`)}</Text> {t(`failures.${reason}.nextStep`)}
+      </Text>
+      {!!(command || output) && <CommandBlock command={command} errorOutput={output} />}
+    </>
+  );
+}

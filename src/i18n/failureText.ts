@@ -1,0 +1,2 @@
+/** What the user reads for one failure reason. */
+export type FailureText = Record<'cause' | 'nextStep', string>;
