@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChannelCard } from '@/components/home/ChannelCard';
+import {
+  BatteryToolCard,
+  BootToolCard,
+  DnsToolCard,
+  SpeedToolCard,
+} from '@/components/home/TuningToolCards';
+import { UnreadableDataNotice } from '@/components/home/UnreadableDataNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Section } from '@/components/ui/Section';
+import { TileGrid } from '@/components/ui/Tile';
+import { useServices } from '@/providers/ServicesProvider';
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { model, androidVersion } = useServices().ports.deviceInfo.getDeviceInfo();
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.appName')}
+      subtitle={t('home.device', { model, androidVersion })}
+    >
+      <ScrollBody isRefreshable>
+        <ChannelCard />
+        <UnreadableDataNotice />
+        <Section title={t('home.tools')}>
+          <TileGrid>
+            <SpeedToolCard />
+            <DnsToolCard />
+            <BatteryToolCard />
+            <BootToolCard />
+          </TileGrid>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+
+import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { AppProviders } from '@/providers/AppProviders';
+import { FONT_ASSETS } from '@/theme/typography';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders>
+      <RootNavigator />
+    </AppProviders>
+  );
+}
