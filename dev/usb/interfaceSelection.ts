@@ -2,7 +2,7 @@ import type { UsbInterfaceDescriptor, UsbInterfaceSelection } from '@/domain/otg
 
 import type { UsbIdentity } from './profiles/usbIdentities';
 
-function findBulkAddress(
+function findEndpointAddress(
   { endpoints }: UsbInterfaceDescriptor,
   direction: 'in' | 'out',
 ): number | undefined {
@@ -13,8 +13,8 @@ function findBulkAddress(
 export function findFunctionSelection(identity: UsbIdentity): UsbInterfaceSelection | null {
   for (const { configurationId, interfaces } of identity.configurations) {
     const descriptor = interfaces.find(({ interfaceSubclass }) => interfaceSubclass === 0x42);
-    const inEndpointAddress = descriptor && findBulkAddress(descriptor, 'in');
-    const outEndpointAddress = descriptor && findBulkAddress(descriptor, 'out');
+    const inEndpointAddress = descriptor && findEndpointAddress(descriptor, 'in');
+    const outEndpointAddress = descriptor && findEndpointAddress(descriptor, 'out');
     if (descriptor && inEndpointAddress && outEndpointAddress) {
       const { interfaceId, alternateSetting } = descriptor;
       return {

@@ -7,14 +7,6 @@ export const TARGET_MODES = [
   'download',
 ] as const;
 
-export const TARGET_FAULTS = [
-  'none',
-  'silent',
-  'malformedPacket',
-  'oversizedPacket',
-  'detachBeforeReply',
-] as const;
-
 export type TargetMode = (typeof TARGET_MODES)[number];
 
 export interface TargetState {
@@ -43,7 +35,7 @@ export interface TargetState {
   /** Whether packets of an earlier ADB session precede the reply to a CNXN. */
   hasStalePackets: boolean;
   /** `silent` lasts until it is cleared. The others affect the next reply and clear themselves. */
-  fault: (typeof TARGET_FAULTS)[number];
+  fault: 'none' | 'silent' | 'malformedPacket' | 'oversizedPacket' | 'detachBeforeReply';
   /** The number of further reads and writes that complete before the target detaches. */
   detachAfterTransferCount: number | null;
 }

@@ -42,7 +42,7 @@ export interface UsbBus {
 
 export function createUsbBus(options: UsbBusOptions = {}): UsbBus {
   const { storage, attachedTargetIds = [], promptMode = 'auto' } = options;
-  const store = createStateStore<BusState>(storage, 'usb/bus', {
+  const store = createStateStore<BusState>(storage, 'simulator/usb/bus', {
     isHostSupported: options.isHostSupported ?? true,
     permissionMode: options.permissionMode ?? 'grant',
   });
@@ -89,7 +89,7 @@ export function createUsbBus(options: UsbBusOptions = {}): UsbBus {
       createUsbTarget({
         profile: TARGET_PROFILES[id],
         storage,
-        storageKey: `usb/${id}`,
+        storageKey: `simulator/usb/${id}`,
         initialState: { promptMode, isPluggedIn: attachedTargetIds.includes(id) },
         allocateDeviceName,
         addDevice,

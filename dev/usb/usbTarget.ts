@@ -207,6 +207,7 @@ export function createUsbTarget(options: UsbTargetOptions): UsbTarget {
     updateState(changes) {
       const previousState = getState();
       setState(changes);
+      if (getState().mode !== previousState.mode) lockPrompt.dismissPrompt();
       if (ENUMERATION_FIELDS.some((field) => getState()[field] !== previousState[field])) {
         removeDevice();
       }

@@ -1,6 +1,6 @@
-import type { KeyValueStorage } from '@/ports/storage';
 import type { UsbDeviceEvent } from '@/ports/usbTransport';
 
+import { createMemoryStorage } from '../../../dev/ports/memoryStorage';
 import { findFunctionSelection } from '../../../dev/usb/interfaceSelection';
 import type { TargetId } from '../../../dev/usb/profiles/targetProfiles';
 import { breakPhone } from '../../../dev/usb/targetPhone';
@@ -17,16 +17,6 @@ import {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-function createStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: (key) => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-    deleteItem: (key) => values.delete(key),
-    listKeys: () => [...values.keys()],
-  };
-}
 
 describe('devices', () => {
   test('each attach has a new deviceName', () => {
@@ -101,7 +91,7 @@ describe('devices', () => {
   });
 
   test('targets and their phones survive a reload', async () => {
-    const storage = createStorage();
+    const storage = createMemoryStorage();
     const changes: Partial<TargetState> = {
       mode: 'bootloader',
       isUnlocked: true,
