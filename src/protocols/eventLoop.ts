@@ -1,4 +1,5 @@
-const MAX_BYTES_PER_TURN = 256 * 1024;
+/** A timer starts after this many bytes. The loop pauses if as many follow before it has fired. */
+const THROTTLE_STEP_BYTES = 256 * 1024;
 
 /** The fixed cost of a transfer, in bytes of decoding. It bounds a flood of tiny transfers. */
 const TRANSFER_OVERHEAD_BYTES = 1024;
@@ -19,22 +20,22 @@ export function waitForTimer(delayMs: number): Promise<void> {
  * little output has to finish.
  */
 export function createReadThrottle(): ReadThrottle {
-  let bytesInTurn = 0;
-  let nextTurn: Promise<void> | null = null;
+  let stepByteCount = 0;
+  let pendingTurn: Promise<void> | null = null;
 
   return {
     recordTransfer(byteCount) {
-      bytesInTurn += byteCount + TRANSFER_OVERHEAD_BYTES;
-      if (bytesInTurn < MAX_BYTES_PER_TURN / 2) return false;
-      // The timer starts early, so a loop that waits for the device anyway never pauses for it.
-      nextTurn ??= waitForTimer(0).then(() => {
-        bytesInTurn = 0;
-        nextTurn = null;
+      stepByteCount += byteCount + TRANSFER_OVERHEAD_BYTES;
+      if (stepByteCount < THROTTLE_STEP_BYTES) return false;
+      stepByteCount = 0;
+      if (pendingTurn) return true;
+      pendingTurn = waitForTimer(0).then(() => {
+        pendingTurn = null;
       });
-      return bytesInTurn >= MAX_BYTES_PER_TURN;
+      return false;
     },
     async yieldTurn() {
-      await nextTurn;
+      await pendingTurn;
     },
   };
 }
