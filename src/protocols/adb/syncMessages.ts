@@ -46,21 +46,20 @@ export function encodeSendRequest(destinationPath: string): Uint8Array {
   return request;
 }
 
-/** Fills one payload with DATA messages, because each payload costs a round trip. */
-export function readDataPayload(reader: FileChunkReader, maxPayloadLength: number): DataPayload {
-  const payload = new Uint8Array(maxPayloadLength);
+/** Fills `buffer` with DATA messages, because each payload costs a round trip. */
+export function readDataPayload(reader: FileChunkReader, buffer: Uint8Array): DataPayload {
   let offset = 0;
   let fileByteCount = 0;
-  while (offset + SYNC_HEADER_LENGTH < maxPayloadLength) {
+  while (offset + SYNC_HEADER_LENGTH < buffer.length) {
     const dataOffset = offset + SYNC_HEADER_LENGTH;
-    const chunk = reader.readBytes(Math.min(MAX_SYNC_DATA_LENGTH, maxPayloadLength - dataOffset));
+    const chunk = reader.readBytes(Math.min(MAX_SYNC_DATA_LENGTH, buffer.length - dataOffset));
     if (chunk.length === 0) break;
-    writeSyncHeader(payload, offset, SyncId.DATA, chunk.length);
-    payload.set(chunk, dataOffset);
+    writeSyncHeader(buffer, offset, SyncId.DATA, chunk.length);
+    buffer.set(chunk, dataOffset);
     offset = dataOffset + chunk.length;
     fileByteCount += chunk.length;
   }
-  return { bytes: payload.subarray(0, offset), fileByteCount };
+  return { bytes: buffer.subarray(0, offset), fileByteCount };
 }
 
 export function encodeDoneRequest(modifiedAtMs: number): Uint8Array {

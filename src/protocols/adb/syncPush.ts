@@ -13,22 +13,25 @@ import {
   readDataPayload,
 } from './syncMessages';
 
-/** Reads the next payload while the previous one is in transit, so two are in memory at most. */
+/** Fills one buffer while the other is in transit. A buffer is reused only after its OKAY. */
 async function sendFileData(
   stream: AdbStream,
   reader: FileChunkReader,
   maxPayloadLength: number,
   onProgress: UploadOptions['onProgress'],
 ): Promise<void> {
+  let freeBuffer = new Uint8Array(maxPayloadLength);
+  let sentBuffer = new Uint8Array(maxPayloadLength);
   let sentBytes = 0;
   for (;;) {
-    const { bytes, fileByteCount } = readDataPayload(reader, maxPayloadLength);
+    const { bytes, fileByteCount } = readDataPayload(reader, freeBuffer);
     if (!(await stream.waitUntilWritable())) return;
     stream.restartTimeout();
     if (sentBytes > 0) onProgress?.(sentBytes);
     if (fileByteCount === 0) return stream.sendPayload(encodeDoneRequest(Date.now()));
     stream.sendPayload(bytes);
     sentBytes += fileByteCount;
+    [freeBuffer, sentBuffer] = [sentBuffer, freeBuffer];
   }
 }
 
