@@ -73,6 +73,14 @@ describe('streams', () => {
     expect(listSentHeaders(connection, CLSE)).toMatchObject([{ arg1: REMOTE_ID }]);
   });
 
+  test('closes the connection when the device restarts authentication', async () => {
+    const { adb, connection } = await connectScriptedAdb(key);
+
+    connection.queueTransfers(...encodePacket(AUTH, 1, 0, new Uint8Array(20)));
+
+    expect(await adb.closed).toMatchObject({ kind: 'malformed' });
+  });
+
   test('refuses a stream that the device opens', async () => {
     const { connection } = await connectScriptedAdb(key);
 
