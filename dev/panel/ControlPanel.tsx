@@ -5,6 +5,7 @@ import { spacing } from '@/theme/spacing';
 
 import type { Simulator } from '../createSimulator';
 import type { StartState } from '../startState';
+import { UsbPanelSection } from '../usb/UsbPanelSection';
 import { useSimulatorUpdates } from '../useSimulatorUpdates';
 import { AccessSection } from './AccessSection';
 import { FaultSection } from './FaultSection';
@@ -39,6 +40,7 @@ export function ControlPanel({ simulator, ...startProps }: ControlPanelProps): R
         </View>
         <View style={styles.column}>
           <PhoneStateSection phone={simulator.phone} />
+          <UsbPanelSection bus={simulator.usb} />
         </View>
       </View>
     </ScrollView>

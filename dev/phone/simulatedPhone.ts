@@ -89,6 +89,7 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
     commandLog,
     runShell(command, runOptions) {
       commandLog.push(command);
+      changes.emitEvent();
       const reply = takeReply(command);
       return reply
         ? processTable.sendReply(reply, runOptions)
