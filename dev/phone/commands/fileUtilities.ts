@@ -21,24 +21,20 @@ export const runCat: Command = async (paths, { state, stdin, stdout }) => {
   return createSuccess();
 };
 
-function formatLongEntry(state: PhoneState, path: string, name: string): string {
-  const file = findFile(state, path);
+function formatEntry(state: PhoneState, path: string, name: string, isLong: boolean): string {
+  const file = isDirectory(path) ? null : getFile(state, path);
   const sizeBytes = String(file?.sizeBytes ?? 4096).padStart(9);
-  return `${file ? '-rw-rw----' : 'drwxrwx--x'} 1 shell shell ${sizeBytes} ${name}`;
+  return isLong ? `${file ? '-rw-rw----' : 'drwxrwx--x'} 1 shell shell ${sizeBytes} ${name}` : name;
 }
 
 export const runLs: Command = (commandArguments, { state }) => {
   const { flags, operands } = splitFlags(commandArguments);
-  const formatEntry = (path: string, name: string): string =>
-    flags.includes('l') ? formatLongEntry(state, path, name) : name;
+  const isLong = flags.includes('l');
   const lines = (operands.length > 0 ? operands : ['/']).flatMap((operand) => {
-    if (isDirectory(operand)) {
-      return listDirectory(state, operand).map((path) =>
-        formatEntry(path, path.slice(path.lastIndexOf('/') + 1)),
-      );
-    }
-    getFile(state, operand);
-    return formatEntry(operand, operand);
+    if (!isDirectory(operand)) return formatEntry(state, operand, operand, isLong);
+    return listDirectory(state, operand).map((path) =>
+      formatEntry(state, path, path.slice(path.lastIndexOf('/') + 1), isLong),
+    );
   });
   return createSuccess(lines);
 };
