@@ -1,6 +1,7 @@
 import { buildWriteStdinCommand } from '@/domain/commands/fileCommands';
 
 import { createSimulator, type Simulator } from '../../dev/createSimulator';
+import { createSimulatedPhone } from '../../dev/phone/simulatedPhone';
 import { SAMPLE_APKS } from '../../dev/samples/sampleApks';
 import { SAMPLE_ARCHIVES } from '../../dev/samples/sampleArchives';
 import { MEBIBYTE, type SampleFile } from '../../dev/samples/sampleFile';
@@ -76,6 +77,19 @@ test('an install needs free space beside the upload', async () => {
   expect(await installSample(SAMPLE_APKS.ordinary)).toContain(
     'INSTALL_FAILED_INSUFFICIENT_STORAGE',
   );
+});
+
+test('an APK written in chunks installs on a second phone', async () => {
+  const target = createSimulatedPhone({ profile: 'android6' });
+  const { uri } = simulator.files.addTemporaryFile(SAMPLE_APKS.ordinary);
+  const reader = simulator.ports.fileAccess.openChunkReader(uri);
+  const writer = target.openFileWriter(APK_PATH);
+
+  for (let chunk = reader.readBytes(100); chunk.length > 0; chunk = reader.readBytes(65_536)) {
+    writer.writeBytes(chunk);
+  }
+
+  expect((await runCommand(target, `pm install ${APK_PATH}`)).stdout).toBe('Success\n');
 });
 
 test('a truncated upload does not install', async () => {
