@@ -2,27 +2,43 @@ import type { Ports } from '@/ports/ports';
 
 import { closeInterruptedRecords } from './commands/closeInterruptedRecords';
 import { createCoreServices, type CoreServices } from './coreServices';
+import { createInstallServices, type InstallServices } from './install/installServices';
+import { createOtgServices, type OtgServices } from './otg/otgServices';
+import { createPackageServices, type PackageServices } from './packages/packageServices';
 import { createTuningServices, type TuningServices } from './tuningServices';
+import { createWizardServices, type WizardServices } from './wizard/wizardServices';
 
-export type Services = CoreServices & TuningServices;
+export type Services = CoreServices &
+  TuningServices &
+  PackageServices &
+  InstallServices &
+  OtgServices &
+  WizardServices;
 
-/** Finishes what the previous process left open. */
-function recoverAtLaunch(services: Services): void {
-  const { ports, historyStore, privilegeService, privilegeStore, displayChangeService } = services;
-  void closeInterruptedRecords(historyStore, ports.shellChannel);
+function resumeDisplayChangeOnAccess(services: Services): void {
+  const { privilegeStore, displayChangeService } = services;
   // The first refresh resumes a pending change, and later ones retry a revert that failed.
   privilegeStore.subscribe((state, previousState) => {
     const hasGainedAccess = previousState.channel === 'none' && state.channel !== 'none';
     if (previousState.checkedAt === null || hasGainedAccess)
       displayChangeService.resumeDisplayChange();
   });
-  void privilegeService.refreshPrivileges();
 }
 
 /** Call once per process, outside React: a density change remounts the component tree. */
 export function createServices(ports: Ports): Services {
   const core = createCoreServices(ports);
-  const services = { ...core, ...createTuningServices(core) };
-  recoverAtLaunch(services);
+  void closeInterruptedRecords(core.historyStore, ports.shellChannel);
+  void core.privilegeService.refreshPrivileges();
+  const otg = createOtgServices(core);
+  const services = {
+    ...core,
+    ...createTuningServices(core),
+    ...createPackageServices(core),
+    ...createInstallServices(core),
+    ...otg,
+    ...createWizardServices(core, otg),
+  };
+  resumeDisplayChangeOnAccess(services);
   return services;
 }

@@ -78,8 +78,7 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'center', borderTopWidth: 1 },
   tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
   tab: {
-    flexGrow: 1,
-    minWidth: '17%',
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,

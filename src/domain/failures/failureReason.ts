@@ -4,18 +4,33 @@ import {
   type ShellResult,
 } from '@/domain/commands/shellResult';
 
+import { INSTALL_FAILURE_PATTERNS, type InstallFailureReason } from './installFailures';
+import type { OtgFailureReason } from './otgFailures';
+import {
+  PACKAGE_FAILURE_PATTERNS,
+  PACKAGE_FAILURES_FIXED_BY_ROOT,
+  type PackageFailureReason,
+} from './packageFailures';
 import {
   SYSTEM_FAILURE_PATTERNS,
   SYSTEM_FAILURES_FIXED_BY_ROOT,
   type SystemFailureReason,
 } from './systemFailures';
 
-export type FailureReason = SystemFailureReason;
+export type FailureReason =
+  SystemFailureReason | PackageFailureReason | InstallFailureReason | OtgFailureReason;
 
 /** The first match wins, so specific patterns precede general ones. */
-const FAILURE_PATTERNS: readonly [RegExp, FailureReason][] = [...SYSTEM_FAILURE_PATTERNS];
+const FAILURE_PATTERNS: readonly [RegExp, FailureReason][] = [
+  ...INSTALL_FAILURE_PATTERNS,
+  ...PACKAGE_FAILURE_PATTERNS,
+  ...SYSTEM_FAILURE_PATTERNS,
+];
 
-const FAILURES_FIXED_BY_ROOT: readonly FailureReason[] = [...SYSTEM_FAILURES_FIXED_BY_ROOT];
+const FAILURES_FIXED_BY_ROOT: readonly FailureReason[] = [
+  ...SYSTEM_FAILURES_FIXED_BY_ROOT,
+  ...PACKAGE_FAILURES_FIXED_BY_ROOT,
+];
 
 const ACCESS_FAILURES: readonly FailureReason[] = [
   'channelLost',

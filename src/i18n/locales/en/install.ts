@@ -1,0 +1,3 @@
+export const install = {};
+
+export const installFailures = {};

@@ -1,0 +1,3 @@
+export const otg = {};
+
+export const otgFailures = {};
