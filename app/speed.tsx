@@ -5,12 +5,20 @@ import { SpeedEditor } from '@/components/speed/SpeedEditor';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useSpeedState } from '@/hooks/useSpeed';
+import { usePhysicalMetrics, useSpeedState } from '@/hooks/useSpeed';
 
 export default function SpeedScreen(): ReactElement {
   const { t } = useTranslation();
   const speedQuery = useSpeedState();
-  if (speedQuery.isSuccess) return <SpeedEditor state={speedQuery.data} />;
+  const physicalMetrics = usePhysicalMetrics();
+  if (speedQuery.isSuccess) {
+    const { scales, display } = speedQuery.data;
+    return (
+      <SpeedEditor
+        state={{ scales, display: { ...display, physical: physicalMetrics ?? display.physical } }}
+      />
+    );
+  }
   return (
     <Screen title={t('speed.title')}>
       <ScrollBody>

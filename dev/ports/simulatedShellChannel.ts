@@ -12,7 +12,6 @@ import type { SimulatedFiles } from '../simulatedFiles';
 import { createCommandMonitor, type CommandMonitor } from './commandMonitor';
 import { waitForLatency } from './latency';
 
-const SU_DENIED_EXIT_CODE = 13;
 const UPLOAD_CHUNK_BYTES = 256 * 1024;
 
 interface ChannelOptions {
@@ -43,7 +42,7 @@ export function createSimulatedShellChannel(options: ChannelOptions): ShellChann
   async function runProcess(
     channel: ElevatedChannel,
     command: string,
-    { signal, captureOutput }: CommandMonitor,
+    { signal, captureOutput, terminateCommand }: CommandMonitor,
     stdin?: InputStream,
   ): Promise<number> {
     await waitForLatency(latencyMs);
@@ -51,7 +50,8 @@ export function createSimulatedShellChannel(options: ChannelOptions): ShellChann
     if (uid === null || signal.aborted) return KILLED_EXIT_CODE;
     if (channel === 'root' && !(await requestRoot(signal))) {
       captureOutput({ stream: 'stderr', text: 'Permission denied\n' });
-      return SU_DENIED_EXIT_CODE;
+      terminateCommand('disconnected');
+      return KILLED_EXIT_CODE;
     }
     return phone.runShell(command, {
       uid,
@@ -74,7 +74,8 @@ export function createSimulatedShellChannel(options: ChannelOptions): ShellChann
     };
     const unsubscribers = [
       access.subscribeToChanges(checkChannel),
-      phone.subscribeToReboots(disconnectCommand),
+      // A reboot kills a root shell, and `su` reports that as an exit code.
+      phone.subscribeToReboots(() => channel === 'shizuku' && disconnectCommand()),
     ];
     checkChannel();
     const exitCode = await catchProcessExit(runProcess(channel, command, monitor, stdin));

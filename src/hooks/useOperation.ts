@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canRetryWithRoot } from '@/domain/access/privilegeState';
+import { findRestrictingVendor } from '@/domain/access/restrictingVendor';
 import { isAccessFailure, isFixedByRoot } from '@/domain/failures/failureReason';
 import { toOperationError, type OperationError } from '@/domain/failures/operationError';
 import type { Failure, FeedbackAction } from '@/providers/FeedbackProvider';
@@ -39,7 +40,7 @@ export function useOperation<Input = void, Result = void>(
   options: OperationOptions<Input, Result>,
 ): Operation<Input> {
   const { t } = useTranslation();
-  const { privilegeStore, thisPhone, thisPhoneAsRoot } = useServices();
+  const { ports, privilegeStore, thisPhone, thisPhoneAsRoot } = useServices();
   const { showFailure } = useFeedback();
   const { openDeveloperOptions } = useSystemLauncher();
   const queryClient = useQueryClient();
@@ -67,6 +68,12 @@ export function useOperation<Input = void, Result = void>(
     return [];
   }
 
+  function findVendorNextStep(error: OperationError, device: TargetDevice): string | undefined {
+    if (error.reason !== 'vendorRestriction' || !isThisPhone(device.shell)) return undefined;
+    const vendor = findRestrictingVendor(ports.deviceInfo.getDeviceInfo().manufacturer);
+    return vendor && t(`access.vendorOptions.${vendor}`);
+  }
+
   const mutation = useMutation({
     mutationFn: ({ input, device }: { input: Input; device: TargetDevice }) =>
       options.runOperation(input, device),
@@ -82,6 +89,7 @@ export function useOperation<Input = void, Result = void>(
       if (error.reason === 'cancelled') return;
       const { actions = [], ...heading } = options.describeFailure(input, error);
       showFailure({
+        nextStep: findVendorNextStep(error, device),
         ...heading,
         error,
         actions: [...listAccessActions(error, input, device), ...actions],

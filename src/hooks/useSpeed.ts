@@ -1,13 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { DisplayOverrides, DisplayState } from '@/domain/display/displayState';
+import type { DisplayMetrics, DisplayOverrides, DisplayState } from '@/domain/display/displayState';
 import type { AnimationScales } from '@/domain/speed/animationScale';
 import { useServices } from '@/providers/ServicesProvider';
+import { readWindowManagerState } from '@/services/display/displayService';
 
 import { useDeviceQuery } from './useDeviceQuery';
 import { useGlobalSettingsUndo } from './useGlobalSettingsUndo';
 import { useOperation, type Operation } from './useOperation';
+import { useIsElevated } from './usePrivileges';
 
 export interface SpeedState {
   scales: AnimationScales;
@@ -29,6 +31,16 @@ export function useSpeedState(): UseQueryResult<SpeedState> {
       display: await displayService.readDisplayState(thisPhone.shell),
     }),
   });
+}
+
+/** Undefined without elevation, and until `wm` has answered. */
+export function usePhysicalMetrics(): DisplayMetrics | undefined {
+  const { thisPhone } = useServices();
+  return useDeviceQuery(thisPhone, {
+    queryKey: ['physicalMetrics'],
+    queryFn: async () => (await readWindowManagerState(thisPhone.shell)).physical,
+    enabled: useIsElevated(),
+  }).data;
 }
 
 /** `onSettled` runs after success and after failure. */

@@ -29,6 +29,8 @@ export interface Failure {
   title: string;
   subtitle?: string;
   error: OperationError;
+  /** Replaces the general next step of the error's reason. */
+  nextStep?: string;
   actions?: FeedbackAction[];
 }
 

@@ -94,7 +94,9 @@ export function createHistoryStore(
     return record;
   }
 
-  settingsStore.subscribe(({ historyLimit }) => trimRecords(historyLimit));
+  settingsStore.subscribe(({ historyLimit }, previousSettings) => {
+    if (historyLimit !== previousSettings.historyLimit) trimRecords(historyLimit);
+  });
 
   return {
     ...store,
@@ -102,8 +104,10 @@ export function createHistoryStore(
     appendRecord(fields) {
       lastSequenceNumber += 1;
       const record = { ...fields, id: String(lastSequenceNumber) };
+      // Unreadable settings fall back to the default limit, which must not delete the older records.
+      const maxRecordCount = Math.max(settingsStore.getState().historyLimit, recordIds.size);
       writeRecord(record);
-      trimRecords(settingsStore.getState().historyLimit);
+      trimRecords(maxRecordCount);
       return record;
     },
     updateRecord(record) {

@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { buildAdbGrantCommand } from '@/domain/commands/accessCommands';
 import { useSecureSettingsGrant } from '@/hooks/useAccess';
+import { useFeedback } from '@/hooks/useFeedback';
 import { usePrivileges } from '@/hooks/usePrivileges';
 import { useServices } from '@/providers/ServicesProvider';
 
@@ -18,6 +19,8 @@ export function SecureSettingsSection(): ReactElement {
   const { appPackageName, userId } = useServices().ports.deviceInfo.getDeviceInfo();
   const { secureSettingsGranted: isGranted, channel } = usePrivileges();
   const grant = useSecureSettingsGrant();
+  const { copyText } = useFeedback();
+  const adbCommand = buildAdbGrantCommand(appPackageName, userId);
   return (
     <Section title={t('title')}>
       <Card>
@@ -42,7 +45,13 @@ export function SecureSettingsSection(): ReactElement {
             <Text variant="caption" color="textSecondary">
               {t('adbHint')}
             </Text>
-            <CommandBlock command={buildAdbGrantCommand(appPackageName, userId)} isCopyable />
+            <CommandBlock command={adbCommand} />
+            <Button
+              variant="tonal"
+              icon="content-copy"
+              label={t('copy')}
+              onPress={() => copyText(adbCommand)}
+            />
           </CardContent>
         )}
       </Card>

@@ -14,6 +14,7 @@ export function FailureSheet({
   title,
   subtitle,
   error,
+  nextStep,
   actions = [],
   onClose,
 }: FailureSheetProps): ReactElement {
@@ -41,7 +42,7 @@ export function FailureSheet({
         ...actionButtons,
       ]}
     >
-      <FailureExplanation error={error} />
+      <FailureExplanation error={error} nextStep={nextStep} />
     </Sheet>
   );
 }

@@ -65,6 +65,6 @@ export function AnimationSection(props: AnimationSectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sliders: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  sliders: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
   quickScales: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

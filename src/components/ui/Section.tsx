@@ -38,8 +38,8 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 
 const styles = StyleSheet.create({
   header: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // The action's touch target is taller than the label, and reaches into the gap above.
-  headerWithAction: { marginTop: -spacing.md },
+  // The action's touch target is taller than the label, and overlaps the gaps around it.
+  headerWithAction: { marginVertical: -spacing.sm, zIndex: 1 },
   title: { flexGrow: 1, flexShrink: 1 },
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -27,3 +27,8 @@ export function hasExitedWithoutError({ termination, exitCode }: ShellResult): b
 export function joinOutputStreams(result: Pick<ShellResult, 'stdout' | 'stderr'>): string {
   return `${result.stdout.trim()}\n${result.stderr.trim()}`.trim();
 }
+
+/** Android prints a Java stack trace below most errors. History keeps it. */
+export function removeStackFrames(output: string): string {
+  return output.replace(/\r?\n\s+at [\w$.<>]+\(.*\)/g, '');
+}

@@ -7,13 +7,6 @@ import type { Ports } from '@/ports/ports';
 
 import type { PrivilegeService } from './privilegeService';
 
-const SU_DENIED_EXIT_CODE = 13;
-
-function isRootLost({ termination, exitCode, stderr }: ShellResult): boolean {
-  const isDenied = exitCode === SU_DENIED_EXIT_CODE && stderr.trim() === 'Permission denied';
-  return termination === 'disconnected' || isDenied;
-}
-
 /** The shell of this phone. Each call uses `fixedChannel`, or else the channel of that moment. */
 export function createLocalShell(
   { shellChannel, deviceInfo }: Ports,
@@ -26,11 +19,10 @@ export function createLocalShell(
     const channel = fixedChannel ?? (await privilegeService.getChannel());
     if (channel === 'none') throw new OperationError('noElevatedAccess');
     const result = await runCommand(channel);
-    if (channel === 'root' && isRootLost(result)) {
-      privilegeService.setRootAvailable(false);
-      return { ...result, termination: 'disconnected' };
+    if (result.termination === 'disconnected') {
+      if (channel === 'root') privilegeService.setRootAvailable(false);
+      else await privilegeService.refreshPrivileges();
     }
-    if (result.termination === 'disconnected') await privilegeService.refreshPrivileges();
     return result;
   }
 

@@ -48,16 +48,24 @@ interface Dependencies {
 
 export function createDisplayChangeService(dependencies: Dependencies): DisplayChangeService {
   const { displayService, executor, localShell, pendingDisplayStore, randomSource } = dependencies;
-  const watchdog = createDisplayWatchdog(executor, displayService);
+  const watchdog = createDisplayWatchdog(executor);
   const outcomeStore: DisplayChangeService['outcomeStore'] = createStore(() => ({ outcome: null }));
   const changeLock = new Mutex();
   let changeShell = localShell;
   let revertTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function finishChange(outcome: DisplayChangeOutcome | null): void {
+  function clearChange(outcome: DisplayChangeOutcome | null): void {
     clearTimeout(revertTimer);
     pendingDisplayStore.setState({ change: null });
     outcomeStore.setState({ outcome });
+  }
+
+  /** Snapshots outlive the countdown, because an undo that is not kept needs them again. */
+  function finishChange(change: PendingDisplayChange, outcome: DisplayChangeOutcome | null): void {
+    const { deviceSerial, physical, previous, applied } = change;
+    const current = outcome?.kind === 'kept' && applied ? applied : previous;
+    displayService.deleteRestoredSnapshots(deviceSerial, { physical, current });
+    clearChange(outcome);
   }
 
   function scheduleRevert(revertTime: number): void {
@@ -76,7 +84,7 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
       if (isWatchdogPending || (await readChangeInEffect(change))) {
         await watchdog.revertChange(changeShell, change);
       }
-      finishChange({ kind: 'reverted' });
+      finishChange(change, { kind: 'reverted' });
     } catch (error) {
       outcomeStore.setState({ outcome: { kind: 'revertFailed', error: toOperationError(error) } });
       if (isWatchdogPending) scheduleRevert(watchdogEndTime);
@@ -94,7 +102,7 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
   async function rollBackFailedChange(change: PendingDisplayChange): Promise<void> {
     const isInEffect = await readChangeInEffect(change).catch(() => true);
     if (isInEffect) return revertChange(change);
-    finishChange(null);
+    finishChange(change, null);
     // A failure here is in History, and the watchdog would only set the current values again.
     await Promise.allSettled([watchdog.cancelWatchdog(changeShell, change)]);
   }
@@ -129,7 +137,7 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
   return {
     outcomeStore,
     revertDisplayChange,
-    abandonDisplayChange: () => finishChange(null),
+    abandonDisplayChange: () => clearChange(null),
     applyDisplayChange: (shell, requested) =>
       changeLock.runExclusive(() => startChange(shell, requested)),
     keepDisplayChange: () =>
@@ -137,13 +145,13 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
         const { change } = pendingDisplayStore.getState();
         if (!change) throw new OperationError('keepTooLate');
         await watchdog.cancelWatchdog(changeShell, change);
-        finishChange({ kind: 'kept' });
+        finishChange(change, { kind: 'kept' });
       }),
     resumeDisplayChange() {
       const { change } = pendingDisplayStore.getState();
       if (!change || changeLock.isLocked()) return;
       // After a relaunch a second phone is not connected, and its own watchdog reverts it.
-      if (!isThisPhone(change) && isThisPhone(changeShell)) return finishChange(null);
+      if (!isThisPhone(change) && isThisPhone(changeShell)) return clearChange(null);
       scheduleRevert(change.applied ? change.deadline : Date.now());
     },
   };

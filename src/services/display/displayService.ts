@@ -16,13 +16,14 @@ export interface DisplayService {
   readDisplayState(shell: DeviceShell): Promise<DisplayState>;
   /** Reads through `wm`, and saves both overrides as snapshots. */
   prepareDisplayChange(shell: DeviceShell): Promise<DisplayState>;
-  /** Reads through `wm`, and deletes the snapshots of overrides that have their original value. */
-  readBackDisplayState(shell: DeviceShell): Promise<DisplayState>;
+  /** Call with the values that a change ended on. */
+  deleteRestoredSnapshots(deviceSerial: string | undefined, state: DisplayState): void;
   /** Restores the physical size and density. These always work, so there is no countdown. */
   resetDisplay(shell: DeviceShell): Promise<void>;
 }
 
-async function readWindowManagerState(shell: DeviceShell): Promise<DisplayState> {
+/** Needs elevation. Only `wm` knows the physical values of a phone that switches resolution. */
+export async function readWindowManagerState(shell: DeviceShell): Promise<DisplayState> {
   return parseDisplayState(await readCommandOutput(shell, READ_DISPLAY_COMMAND));
 }
 
@@ -40,18 +41,15 @@ export function createDisplayService(
     return state;
   }
 
-  async function readBackDisplayState(shell: DeviceShell): Promise<DisplayState> {
-    const state = await readWindowManagerState(shell);
+  function deleteRestoredSnapshots(deviceSerial: string | undefined, state: DisplayState): void {
     for (const key of DISPLAY_SNAPSHOT_KEYS) {
-      const snapshotId = { key, deviceSerial: shell.deviceSerial };
-      snapshotStore.deleteIfRestored(snapshotId, getDisplaySnapshotValue(state, key));
+      snapshotStore.deleteIfRestored({ key, deviceSerial }, getDisplaySnapshotValue(state, key));
     }
-    return state;
   }
 
   return {
     prepareDisplayChange,
-    readBackDisplayState,
+    deleteRestoredSnapshots,
     readDisplayState: (shell) =>
       isThisPhone(shell) ? deviceInfo.getDisplayInfo() : readWindowManagerState(shell),
     async resetDisplay(shell) {
@@ -61,8 +59,9 @@ export function createDisplayService(
           await prepareDisplayChange(shell);
         },
         async verifyChange() {
-          const { physical, current } = await readBackDisplayState(shell);
-          return isSameMetrics(physical, current);
+          const state = await readWindowManagerState(shell);
+          deleteRestoredSnapshots(shell.deviceSerial, state);
+          return isSameMetrics(state.physical, state.current);
         },
       });
     },

@@ -17,7 +17,7 @@ import { OperationError } from '@/domain/failures/operationError';
 import type { DeviceShell } from '@/ports/deviceShell';
 import type { CommandExecutor } from '@/services/commands/commandExecutor';
 
-import { DISPLAY_RESOURCE_KEY, type DisplayService } from './displayService';
+import { DISPLAY_RESOURCE_KEY, readWindowManagerState } from './displayService';
 
 /** The commands that start and end a change, guarded by a process that outlives the app. */
 export interface DisplayWatchdog {
@@ -31,10 +31,7 @@ export interface DisplayWatchdog {
   revertChange(shell: DeviceShell, change: PendingDisplayChange): Promise<void>;
 }
 
-export function createDisplayWatchdog(
-  executor: CommandExecutor,
-  displayService: DisplayService,
-): DisplayWatchdog {
+export function createDisplayWatchdog(executor: CommandExecutor): DisplayWatchdog {
   return {
     async startChange(shell, { markerPath, physical, previous }, requested) {
       const previousState = { physical, current: previous };
@@ -48,7 +45,7 @@ export function createDisplayWatchdog(
       await executor.executeCommand(shell, command, {
         resourceKey: DISPLAY_RESOURCE_KEY,
         async verifyChange() {
-          applied = (await displayService.readBackDisplayState(shell)).current;
+          applied = (await readWindowManagerState(shell)).current;
           return isRequestApplied(previousState, requested, applied);
         },
       });
@@ -69,7 +66,7 @@ export function createDisplayWatchdog(
       await executor.executeCommand(shell, buildRevertDisplayCommand(markerPath, overrides), {
         resourceKey: DISPLAY_RESOURCE_KEY,
         async verifyChange() {
-          const { current } = await displayService.readBackDisplayState(shell);
+          const { current } = await readWindowManagerState(shell);
           return isSameMetrics(current, previous);
         },
       });

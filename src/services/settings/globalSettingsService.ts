@@ -52,6 +52,8 @@ export function createGlobalSettingsService(dependencies: Dependencies): GlobalS
       const hasPermission = await shellChannel.hasSecureSettingsPermission();
       if (hasPermission && (await shellChannel.putGlobalSetting(key, value))) return ACCEPTED_WRITE;
       if ((await privilegeService.getChannel()) === 'none') {
+        const snapshotId = { key: getSettingSnapshotKey(key) };
+        snapshotStore.deleteIfRestored(snapshotId, await readSetting(shell, key));
         throw new OperationError('secureSettingsUnavailable');
       }
     }

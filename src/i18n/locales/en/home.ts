@@ -59,12 +59,18 @@ export const access = {
     unavailableHint: 'Not rooted, or denied',
     confirmed: 'Root access confirmed',
   },
+  vendorOptions: {
+    xiaomi: 'Turn on “USB debugging (Security settings)”, then restart the phone.',
+    oppo: 'Turn on “Disable permission monitoring”, which newer versions call “Disable system optimization”.',
+    meizu: 'Turn off “Flyme payment protection”.',
+  },
   secureSettings: {
     title: 'Secure settings',
     granted: 'Granted',
     notGranted: 'Not granted',
     hint: 'Keeps animations and DNS working when Shizuku is stopped',
     grant: 'Grant',
+    copy: 'Copy command',
     adbHint: 'Connect this phone to a computer and run this once:',
     grantSucceeded: 'Secure-settings access granted',
     grantFailed: 'Access not granted',

@@ -83,6 +83,6 @@ export const systemFailures: Record<SystemFailureReason, FailureText> = {
   vendorRestriction: {
     cause: 'The phone’s maker blocks this until you change a developer option.',
     nextStep:
-      'On Xiaomi, turn on “USB debugging (Security settings)” and restart. On Oppo, Realme and OnePlus, turn on “Disable permission monitoring”. On Meizu, turn off “Flyme payment protection”.',
+      'Look for “USB debugging (Security settings)” or “Disable permission monitoring”, and turn it on.',
   },
 };
