@@ -1,1 +1,1 @@
-export type OtgFailureReason = never;
+export type OtgFailureReason = 'adbServiceRefused' | 'targetUnauthorized' | 'targetWrongMode';

@@ -1,7 +1,30 @@
 import type { CoreServices } from '@/services/coreServices';
+import { createAdbKeyStore } from '@/stores/adbKeyStore';
+import { createKnownDeviceStore } from '@/stores/knownDeviceStore';
 
-export type OtgServices = object;
+import { createAdbKeyService } from './adbKeyService';
+import { createAdbService, type AdbService } from './adbService';
+import { createDeviceRegistry } from './deviceRegistry';
+import { createFastbootService, type FastbootService } from './fastbootService';
+import { createOtgDeviceService, type OtgDeviceService } from './otgDeviceService';
 
-export function createOtgServices(_core: CoreServices): OtgServices {
-  return {};
+export interface OtgServices {
+  otgDeviceService: OtgDeviceService;
+  adbService: AdbService;
+  fastbootService: FastbootService;
+}
+
+export function createOtgServices({ ports, storage, executor }: CoreServices): OtgServices {
+  const otgDeviceService = createOtgDeviceService(
+    ports.usbTransport,
+    createDeviceRegistry(createKnownDeviceStore(storage), ports.randomSource),
+    createAdbKeyService(ports, createAdbKeyStore(storage)),
+  );
+  void otgDeviceService.refreshDevices();
+
+  return {
+    otgDeviceService,
+    adbService: createAdbService(otgDeviceService, executor, ports.fileAccess),
+    fastbootService: createFastbootService(otgDeviceService, executor),
+  };
 }

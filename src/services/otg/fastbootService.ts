@@ -1,0 +1,96 @@
+import { COMMAND_TIMEOUT_MS } from '@/domain/commands/shellResult';
+import { parseFastbootVariables } from '@/domain/otg/fastbootVariables';
+import { toShellResult, type FastbootReply } from '@/protocols/fastboot/reply';
+import { GET_ALL_VARIABLES_COMMAND } from '@/protocols/fastboot/variables';
+import type { WaitOptions } from '@/protocols/watchdog';
+import type { CommandExecutor } from '@/services/commands/commandExecutor';
+
+import type { OtgDeviceService } from './otgDeviceService';
+
+export type FastbootRebootCommand = 'reboot' | 'reboot-bootloader';
+
+/**
+ * Each method rejects with an `OperationError`, and sends nothing, unless the device is `ready` in
+ * fastboot. `timeoutMs` is 30 s by default, and null disables it.
+ */
+export interface FastbootService {
+  /** Leaves no History record. Resolves every reply, including FAIL, a timeout and a detach. */
+  sendCommand(
+    serial: string,
+    command: string,
+    options?: Partial<WaitOptions>,
+  ): Promise<FastbootReply>;
+  /** As `sendCommand`, with a History record that is stored before the command is sent. */
+  sendRecordedCommand(
+    serial: string,
+    command: string,
+    options?: Partial<WaitOptions>,
+  ): Promise<FastbootReply>;
+  /** Recorded. Rejects unless the device answers OKAY. */
+  readVariables(serial: string): Promise<Map<string, string>>;
+  /** Recorded. Rejects unless the device answers OKAY or detaches. */
+  rebootDevice(serial: string, command: FastbootRebootCommand): Promise<void>;
+}
+
+export function createFastbootService(
+  deviceService: OtgDeviceService,
+  executor: CommandExecutor,
+): FastbootService {
+  async function sendCommand(
+    serial: string,
+    command: string,
+    { timeoutMs = COMMAND_TIMEOUT_MS, signal }: Partial<WaitOptions> = {},
+  ): Promise<FastbootReply> {
+    const { connection } = deviceService.getLink(serial, 'fastboot');
+    return connection.sendCommand(command, { timeoutMs, signal });
+  }
+
+  /** Sends inside a History record. `failure` is set for each reply but OKAY. */
+  async function recordCommand(
+    serial: string,
+    command: string,
+    getReply: () => Promise<FastbootReply>,
+  ): Promise<{ reply: FastbootReply; failure: unknown }> {
+    let reply: FastbootReply | undefined;
+    let failure: unknown;
+    try {
+      await executor.executeOperation({
+        deviceSerial: serial,
+        command,
+        async runOperation() {
+          reply = await getReply();
+          return toShellResult(reply);
+        },
+      });
+    } catch (error) {
+      failure = error;
+    }
+    if (!reply) throw failure;
+    return { reply, failure };
+  }
+
+  return {
+    sendCommand,
+    async sendRecordedCommand(serial, command, options) {
+      const { reply } = await recordCommand(serial, command, () =>
+        sendCommand(serial, command, options),
+      );
+      return reply;
+    },
+    async readVariables(serial) {
+      const { reply, failure } = await recordCommand(serial, GET_ALL_VARIABLES_COMMAND, () =>
+        sendCommand(serial, GET_ALL_VARIABLES_COMMAND),
+      );
+      if (failure) throw failure;
+      return parseFastbootVariables(reply.infoLines);
+    },
+    async rebootDevice(serial, command) {
+      const { failure } = await recordCommand(serial, command, async () => {
+        const reply = await sendCommand(serial, command);
+        // Some bootloaders reset before their OKAY is read.
+        return reply.status === 'disconnected' ? { ...reply, status: 'okay' } : reply;
+      });
+      if (failure) throw failure;
+    },
+  };
+}
