@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { SheetRows } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { isTargetSdkBlocked, supportsTargetSdkBypass } from '@/domain/install/installOptions';
+import {
+  buildPlanCommand,
+  type InstallPlan,
+  type InstallRequest,
+} from '@/services/install/installPlan';
+import { isThisPhone, type TargetDevice } from '@/services/targetDevice';
+
+import { InstallDetails } from './InstallDetails';
+
+interface InstallConfirmSheetProps {
+  device: TargetDevice;
+  plan: InstallPlan;
+  onConfirm: (request: InstallRequest) => void;
+  onCancel: () => void;
+}
+
+export function InstallConfirmSheet(props: InstallConfirmSheetProps): ReactElement {
+  const { device, plan, onConfirm, onCancel } = props;
+  const { t } = useTranslation();
+  const [bypassesTargetSdkBlock, setBypassesTargetSdkBlock] = useState(false);
+  const { shell } = device;
+  const request = { plan, options: { bypassesTargetSdkBlock, allowsTestOnly: false } };
+  const canBypass = supportsTargetSdkBypass(shell.apiLevel);
+  return (
+    <ConfirmSheet
+      icon="tray-arrow-down"
+      title={t('install.confirmTitle', {
+        context: isThisPhone(shell) ? undefined : 'secondPhone',
+        app: plan.app.label,
+        device: device.name,
+      })}
+      subtitle={plan.app.package}
+      command={buildPlanCommand(shell, request)}
+      confirmLabel={t('install.confirm')}
+      onAnswer={(isConfirmed) => (isConfirmed ? onConfirm(request) : onCancel())}
+    >
+      <InstallDetails plan={plan} />
+      {plan.archive?.hasObbFiles && <Notice message={t('install.obbNotInstalled')} />}
+      {isTargetSdkBlocked(plan.app.targetSdk, shell.apiLevel) && (
+        <Notice message={t('install.bypassSuggested', { targetSdk: plan.app.targetSdk })} />
+      )}
+      <SheetRows>
+        <SwitchRow
+          title={t('install.bypass')}
+          subtitle={t(canBypass ? 'install.bypassDescription' : 'install.bypassNotNeeded')}
+          isOn={bypassesTargetSdkBlock}
+          disabled={!canBypass}
+          onChange={setBypassesTargetSdkBlock}
+        />
+      </SheetRows>
+    </ConfirmSheet>
+  );
+}
