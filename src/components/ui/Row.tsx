@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { DISABLED_OPACITY, spacing } from '@/theme/spacing';
 import type { TextVariant } from '@/theme/typography';
@@ -25,6 +31,7 @@ export interface RowProps extends AccessibilityProps {
   onPress?: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Row({
@@ -39,6 +46,7 @@ export function Row({
   valueVariant = 'caption',
   trailing,
   onPress,
+  style,
   ...touchableProps
 }: RowProps): ReactElement {
   const content = (
@@ -71,12 +79,12 @@ export function Row({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
     <Touchable
       {...touchableProps}
       onPress={onPress}
-      style={[styles.row, touchableProps.disabled && styles.disabled]}
+      style={[styles.row, touchableProps.disabled && styles.disabled, style]}
     >
       {content}
     </Touchable>

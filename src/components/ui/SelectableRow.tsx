@@ -11,18 +11,20 @@ export interface SelectableRowProps extends Omit<RowProps, 'trailing' | 'role'> 
   onPress: () => void;
 }
 
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+  return isSelected ? (
+    <Icon name="check-circle" color="accent" size={24} />
+  ) : (
+    <Icon name="circle-outline" color="textTertiary" size={24} />
+  );
+}
+
 export function SelectableRow({
   role = 'radio',
   isSelected,
   isBusy,
   ...props
 }: SelectableRowProps): ReactElement {
-  const mark = isSelected ? (
-    <Icon name="check-circle" color="accent" size={24} />
-  ) : (
-    <Icon name="circle-outline" color="textTertiary" size={24} />
-  );
-  return (
-    <Row {...props} role={role} aria-checked={isSelected} trailing={isBusy ? <Spinner /> : mark} />
-  );
+  const mark = isBusy ? <Spinner /> : <SelectionMark isSelected={isSelected} />;
+  return <Row {...props} role={role} aria-checked={isSelected} trailing={mark} />;
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { FailureReason } from '@/domain/failures/failureReason';
+
 import { indexAppsByPackage, type ManagedApp } from './managedApp';
 import {
   isActionApplicable,
@@ -17,9 +19,12 @@ const batchItemSchema = z.object({
   isUndoable: z.boolean(),
   isCriticalAcknowledged: z.boolean(),
   status: z.enum(['pending', 'done', 'failed', 'cancelled']),
-  /** `reason` is a `FailureReason`. Stored as text, so that a batch outlives the set of reasons. */
   failure: z
-    .object({ reason: z.string(), command: z.string().optional(), output: z.string().optional() })
+    .object({
+      reason: z.custom<FailureReason>((value) => typeof value === 'string'),
+      command: z.string().optional(),
+      output: z.string().optional(),
+    })
     .optional(),
 });
 export type BatchItem = z.infer<typeof batchItemSchema>;
@@ -68,4 +73,13 @@ export function listItemsByStatus({ items }: Batch, status: BatchItem['status'])
 
 export function listUndoableItems(batch: Batch): BatchItem[] {
   return listItemsByStatus(batch, 'done').filter((item) => item.isUndoable);
+}
+
+/** The actions to offer for a selection, the primary one last. */
+export function listSelectionActions(apps: ManagedApp[]): PackageAction[] {
+  const hasEnabledApp = apps.some((app) => app.state === 'enabled');
+  const actions: PackageAction[] = hasEnabledApp
+    ? ['uninstall', 'disable']
+    : ['uninstall', 'restore', 'enable'];
+  return actions.filter((action) => apps.some((app) => isActionApplicable(action, app.state)));
 }

@@ -7,7 +7,8 @@ import {
   type BatchItem,
 } from '@/domain/packages/batch';
 import type { ManagedApp } from '@/domain/packages/managedApp';
-import { isRestoreSupported, type PackageAction } from '@/domain/packages/packageState';
+import type { PackageAction } from '@/domain/packages/packageState';
+import { getUninstallEffect } from '@/domain/packages/removal';
 import type { TargetDevice } from '@/services/targetDevice';
 import type { BatchStore } from '@/stores/batchStore';
 
@@ -99,7 +100,7 @@ export function createBatchService(
         package: app.package,
         label: app.label,
         previousState: app.state,
-        isUndoable: action !== 'uninstall' || (app.isSystem && isRestoreSupported(apiLevel)),
+        isUndoable: action !== 'uninstall' || getUninstallEffect(app, apiLevel) === 'restorable',
         isCriticalAcknowledged: acknowledgedNames.has(app.package),
         status: 'pending',
       }));
