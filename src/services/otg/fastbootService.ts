@@ -1,5 +1,6 @@
 import { COMMAND_TIMEOUT_MS } from '@/domain/commands/shellResult';
 import { parseFastbootVariables } from '@/domain/otg/fastbootVariables';
+import { findLockState, readLockState, type LockState } from '@/protocols/fastboot/lockState';
 import { toShellResult, type FastbootReply } from '@/protocols/fastboot/reply';
 import { GET_ALL_VARIABLES_COMMAND } from '@/protocols/fastboot/variables';
 import type { WaitOptions } from '@/protocols/watchdog';
@@ -8,6 +9,11 @@ import type { CommandExecutor } from '@/services/commands/commandExecutor';
 import type { OtgDeviceService } from './otgDeviceService';
 
 export type FastbootRebootCommand = 'reboot' | 'reboot-bootloader';
+
+export interface BootloaderState {
+  variables: Map<string, string>;
+  lockState: LockState;
+}
 
 /**
  * Each method rejects with an `OperationError`, and sends nothing, unless the device is `ready` in
@@ -26,8 +32,8 @@ export interface FastbootService {
     command: string,
     options?: Partial<WaitOptions>,
   ): Promise<FastbootReply>;
-  /** Recorded. Rejects unless the device answers OKAY. */
-  readVariables(serial: string): Promise<Map<string, string>>;
+  /** Records `getvar:all`, and rejects unless the device answers it with OKAY. */
+  readBootloaderState(serial: string): Promise<BootloaderState>;
   /** Recorded. Rejects unless the device answers OKAY or detaches. */
   rebootDevice(serial: string, command: FastbootRebootCommand): Promise<void>;
 }
@@ -77,12 +83,18 @@ export function createFastbootService(
       );
       return reply;
     },
-    async readVariables(serial) {
+    async readBootloaderState(serial) {
       const { reply, failure } = await recordCommand(serial, GET_ALL_VARIABLES_COMMAND, () =>
         sendCommand(serial, GET_ALL_VARIABLES_COMMAND),
       );
       if (failure) throw failure;
-      return parseFastbootVariables(reply.infoLines);
+      const variables = parseFastbootVariables(reply.infoLines);
+      const listedLockState = findLockState(variables);
+      const lockState =
+        listedLockState === 'unknown'
+          ? await readLockState((command) => sendCommand(serial, command))
+          : listedLockState;
+      return { variables, lockState };
     },
     async rebootDevice(serial, command) {
       const { failure } = await recordCommand(serial, command, async () => {

@@ -69,7 +69,7 @@ test.each([
     'getvar:all': [response, 'OKAY'],
   });
 
-  const variables = await fastbootService.readVariables(serial);
+  const { variables } = await fastbootService.readBootloaderState(serial);
 
   expect([...variables.values()][0]).toMatch(/^4901542032375/);
   expect(listHistory(services)[0].stdout).toMatch(/: ?\*+\d{4}$/);

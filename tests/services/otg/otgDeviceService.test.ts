@@ -241,7 +241,7 @@ describe('faults', () => {
         const { serial } = target.profile;
         const runOperation = () =>
           id === 'qualcomm'
-            ? services.fastbootService.readVariables(serial)
+            ? services.fastbootService.readBootloaderState(serial)
             : readModel(context, serial);
         const onSettled = jest.fn();
         runOperation().then(onSettled, onSettled);
