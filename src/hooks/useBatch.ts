@@ -35,9 +35,10 @@ export function useBatchTitle(batch: Batch): string {
       return t(`apps.batch.running.${batch.action}`);
     case 'paused':
       return t('apps.batch.paused', { count: listItemsByStatus(batch, 'pending').length });
-    case 'finished':
-      return t(`apps.batch.finished.${batch.action}`, {
-        count: listItemsByStatus(batch, 'done').length,
-      });
+    case 'finished': {
+      const count = listItemsByStatus(batch, 'done').length;
+      if (count === 0) return t('apps.batch.nothingChanged');
+      return t(`apps.batch.finished.${batch.action}`, { count });
+    }
   }
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { ManagedApp } from '@/domain/packages/managedApp';
 import { useFeedbackStore } from '@/providers/FeedbackProvider';
 
 import { useHaptics } from './useHaptics';
@@ -37,11 +38,14 @@ export function usePackageSelection(): PackageSelection {
 }
 
 /** The selection of a screen. The back button clears it before it leaves the screen. */
-export function useScreenSelection(): PackageSelection {
+export function useScreenSelection(
+  apps: ManagedApp[] = [],
+): PackageSelection & { selectedApps: ManagedApp[] } {
   const selection = usePackageSelection();
   const { selectedNames, replaceSelection } = selection;
+  const selectedApps = apps.filter((app) => selectedNames.has(app.package));
   const hasOverlay = useStore(useFeedbackStore(), ({ overlayIds }) => overlayIds.length > 0);
-  const handlesBackPress = useIsFocused() && selectedNames.size > 0 && !hasOverlay;
+  const handlesBackPress = useIsFocused() && selectedApps.length > 0 && !hasOverlay;
 
   useEffect(() => {
     if (!handlesBackPress) return;
@@ -52,5 +56,5 @@ export function useScreenSelection(): PackageSelection {
     return () => subscription.remove();
   }, [handlesBackPress, replaceSelection]);
 
-  return selection;
+  return { ...selection, selectedApps };
 }

@@ -31,7 +31,7 @@ export function AppIcon({ device, app, size = 44 }: AppIconProps): ReactElement 
   const backgroundColor = getTint(palette[uri === null ? tone : 'neutral']);
   return (
     <View aria-hidden style={[styles.tile, shape, !uri && { backgroundColor }]}>
-      {!!uri && <Image key={uri} source={{ uri }} fadeDuration={0} style={shape} />}
+      {!!uri && <Image source={{ uri }} fadeDuration={0} style={shape} />}
       {uri === null && (
         <Text
           variant="title"

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LockedNotice } from '@/components/ui/LockedNotice';
@@ -16,6 +15,8 @@ import { AppRow } from './AppRow';
 
 /** Lets the last row scroll clear of the floating button. */
 const BOTTOM_PADDING = 96;
+const ROWS_PER_SCREEN = 12;
+const RENDERED_SCREEN_COUNT = 7;
 
 interface AppListProps {
   device: TargetDevice;
@@ -23,15 +24,17 @@ interface AppListProps {
   apps: ManagedApp[];
   criteria: AppCriteria;
   selectedNames: ReadonlySet<string>;
+  isSelecting: boolean;
   onToggle: (packageName: string) => void;
   onClearCriteria: () => void;
 }
 
+/** Not a FlashList, which renders every row once its screen is hidden with `display: none`. */
 export function AppList(props: AppListProps): ReactElement {
-  const { device, apps, criteria, selectedNames, onToggle, onClearCriteria } = props;
+  const { device, apps, criteria, selectedNames, isSelecting, onToggle, onClearCriteria } = props;
   const { t } = useTranslation();
   const isLocked = useAreAppActionsLocked(device);
-  const listRef = useRef<FlashListRef<ManagedApp>>(null);
+  const listRef = useRef<FlatList<ManagedApp>>(null);
   const isSearching = criteria.searchText !== '';
 
   useEffect(() => {
@@ -39,7 +42,7 @@ export function AppList(props: AppListProps): ReactElement {
   }, [criteria]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={apps}
       keyExtractor={(app) => app.package}
@@ -49,7 +52,7 @@ export function AppList(props: AppListProps): ReactElement {
           app={item}
           showsInstallType={criteria.filter === 'all' || criteria.filter === 'disabled'}
           isSelected={selectedNames.has(item.package)}
-          isSelecting={selectedNames.size > 0}
+          isSelecting={isSelecting}
           onToggle={onToggle}
         />
       )}
@@ -70,7 +73,8 @@ export function AppList(props: AppListProps): ReactElement {
         />
       }
       refreshControl={<PullToRefresh />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={ROWS_PER_SCREEN}
+      windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -43,7 +43,7 @@ export const AppRow = memo(function AppRow(props: AppRowProps): ReactElement {
         subtitle={hasLabel ? app.package : undefined}
         subtitleVariant="mono"
         numberOfLines={hasLabel ? 1 : 2}
-        badge={<AppBadges app={app} showsInstallType={showsInstallType} />}
+        badge={<AppBadges app={app} showsInstallType={showsInstallType && !app.protection} />}
         onPress={isSelecting ? toggleApp : () => openAppDetail(device, app.package)}
         onLongPress={toggleApp}
         style={styles.content}

@@ -1,12 +1,14 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InstallButton } from '@/components/install/InstallButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { filterApps } from '@/domain/packages/managedApp';
 import { useApps, useAreAppActionsLocked } from '@/hooks/useApps';
+import { usePackageLists } from '@/hooks/usePackageLists';
 import { useScreenSelection } from '@/hooks/usePackageSelection';
 import { isThisPhone, type TargetDevice } from '@/services/targetDevice';
 
@@ -22,16 +24,23 @@ export function AppsScreen({ device }: { device: TargetDevice }): ReactElement {
   const { t } = useTranslation();
   const query = useApps(device);
   const isLocked = useAreAppActionsLocked(device);
-  const { selectedNames, togglePackage, replaceSelection } = useScreenSelection();
+  const { selectedNames, selectedApps, togglePackage, replaceSelection } = useScreenSelection(
+    query.data,
+  );
   const [criteria, setCriteria] = useState(EMPTY_APP_CRITERIA);
   const [draft, setDraft] = useState<BatchDraft | null>(null);
+  const listActions = usePackageLists(device, {
+    onImport(packageNames) {
+      replaceSelection(packageNames);
+      setDraft({ action: 'disable', packageNames, isImported: true });
+    },
+  });
 
   const apps = useMemo(() => query.data ?? [], [query.data]);
   const shownApps = useMemo(
     () => filterApps(apps, criteria.filter, criteria.searchText),
     [apps, criteria],
   );
-  const selectedApps = apps.filter((app) => selectedNames.has(app.package));
   const isSelecting = selectedApps.length > 0;
   const isLocal = isThisPhone(device.shell);
 
@@ -59,7 +68,7 @@ export function AppsScreen({ device }: { device: TargetDevice }): ReactElement {
           onPress={() => replaceSelection([])}
         />
       ) : (
-        <AppsMenu device={device} listActions={[]} />
+        <AppsMenu device={device} listActions={listActions} />
       )}
     </>
   );
@@ -70,12 +79,15 @@ export function AppsScreen({ device }: { device: TargetDevice }): ReactElement {
       title={t('tabs.apps')}
       subtitle={[!isLocal && device.name, describeCount()].filter(Boolean).join(' · ')}
       actions={headerActions}
+      floatingAction={!isSelecting && <InstallButton device={device} />}
       footer={
         isSelecting && (
           <SelectionActions
             apps={selectedApps}
             disabled={isLocked}
-            onPress={(action) => setDraft({ action, packageNames: [...selectedNames] })}
+            onPress={(action) =>
+              setDraft({ action, packageNames: selectedApps.map((app) => app.package) })
+            }
           />
         )
       }
@@ -94,6 +106,7 @@ export function AppsScreen({ device }: { device: TargetDevice }): ReactElement {
           apps={shownApps}
           criteria={criteria}
           selectedNames={selectedNames}
+          isSelecting={isSelecting}
           onToggle={togglePackage}
           onClearCriteria={() => setCriteria(EMPTY_APP_CRITERIA)}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -12,6 +13,7 @@ import { getAlternativeAction } from '@/domain/packages/removal';
 import { usePrivileges } from '@/hooks/usePrivileges';
 import { useServices } from '@/providers/ServicesProvider';
 import { isThisPhone } from '@/services/targetDevice';
+import { spacing } from '@/theme/spacing';
 
 import type { BatchDraft } from './BatchConfirmSheet';
 import { AppName, BatchGroup } from './BatchGroup';
@@ -28,10 +30,10 @@ function FailedItem({ item }: { item: BatchItem }): ReactElement {
   // The first line names the error, and History has the stack trace that can follow it.
   const errorLine = output?.split('\n').find((line) => /Failure|Error|Exception:/.test(line));
   return (
-    <>
+    <View style={styles.item}>
       <AppName app={item} detail={detail} />
       {!!errorLine && <CommandBlock errorOutput={errorLine} />}
-    </>
+    </View>
   );
 }
 
@@ -80,3 +82,7 @@ export function BatchFailures({ batch, onDraftChange }: BatchFailuresProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { gap: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import { isAccessFailure } from '@/domain/failures/failureReason';
+import { isAccessFailure, type FailureReason } from '@/domain/failures/failureReason';
 import { toOperationError } from '@/domain/failures/operationError';
 import {
   listItemsByStatus,
@@ -31,6 +31,12 @@ export interface BatchService {
   /** The command that is running completes. */
   cancelBatch(device: TargetDevice): void;
 }
+
+const TARGET_UNREACHABLE_REASONS: FailureReason[] = [
+  'targetDisconnected',
+  'targetUnauthorized',
+  'targetWrongMode',
+];
 
 type ItemResult = Pick<BatchItem, 'status' | 'failure'>;
 
@@ -69,7 +75,7 @@ export function createBatchService(
       return { status: 'done' };
     } catch (error) {
       const { reason, command, output } = toOperationError(error);
-      if (isAccessFailure(reason) || reason === 'targetDisconnected') return null;
+      if (isAccessFailure(reason) || TARGET_UNREACHABLE_REASONS.includes(reason)) return null;
       return { status: 'failed', failure: { reason, command, output } };
     }
   }

@@ -107,6 +107,7 @@ export const apps = {
       'App data is deleted. Restore is not available on this Android version, so you cannot undo this.',
     leftOut_one: '{{count}} left out',
     leftOut_other: '{{count}} left out',
+    nothingChanged: 'No apps changed',
     nothingToChange: 'No apps to change',
     action: 'Action',
     groups: {
