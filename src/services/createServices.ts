@@ -1,5 +1,6 @@
 import type { Ports } from '@/ports/ports';
 
+import { createChangeServices, type ChangeServices } from './changes/changeServices';
 import { closeInterruptedRecords } from './commands/closeInterruptedRecords';
 import { createCoreServices, type CoreServices } from './coreServices';
 import { createInstallServices, type InstallServices } from './install/installServices';
@@ -11,6 +12,7 @@ import { createWizardServices, type WizardServices } from './wizard/wizardServic
 export type Services = CoreServices &
   TuningServices &
   PackageServices &
+  ChangeServices &
   InstallServices &
   OtgServices &
   WizardServices;
@@ -31,10 +33,10 @@ export function createServices(ports: Ports): Services {
   void closeInterruptedRecords(core.historyStore, ports.shellChannel);
   void core.privilegeService.refreshPrivileges();
   const otg = createOtgServices(core);
+  const deviceTools = { ...core, ...createTuningServices(core), ...createPackageServices(core) };
   const services = {
-    ...core,
-    ...createTuningServices(core),
-    ...createPackageServices(core),
+    ...deviceTools,
+    ...createChangeServices(deviceTools),
     ...createInstallServices(core),
     ...otg,
     ...createWizardServices(core, otg),

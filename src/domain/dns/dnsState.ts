@@ -1,8 +1,12 @@
 import {
+  DNS_DEFAULT_MODE_KEY,
   DNS_MODE_KEY,
   DNS_SPECIFIER_KEY,
   type SettingAssignment,
+  type SettingValues,
 } from '@/domain/settings/globalSettings';
+
+export const DNS_SETTING_KEYS = [DNS_MODE_KEY, DNS_DEFAULT_MODE_KEY, DNS_SPECIFIER_KEY];
 
 export const DNS_MODES = ['off', 'opportunistic', 'hostname'] as const;
 export type DnsMode = (typeof DNS_MODES)[number];
@@ -14,9 +18,12 @@ export interface DnsState {
 }
 
 /** An unset or empty mode falls back to the vendor's default, then to Automatic. */
-export function resolveDnsMode(mode: string | null, defaultMode: string | null): DnsMode {
-  const effectiveMode = mode || defaultMode;
-  return DNS_MODES.find((knownMode) => knownMode === effectiveMode) ?? 'opportunistic';
+export function resolveDnsState(settings: SettingValues): DnsState {
+  const mode = settings[DNS_MODE_KEY] || settings[DNS_DEFAULT_MODE_KEY];
+  return {
+    mode: DNS_MODES.find((knownMode) => knownMode === mode) ?? 'opportunistic',
+    hostname: settings[DNS_SPECIFIER_KEY] || null,
+  };
 }
 
 /**

@@ -11,6 +11,9 @@ export const BOOT_COUNT_KEY = 'boot_count';
 
 export type AnimationScaleKey = (typeof ANIMATION_SCALE_KEYS)[number];
 
+/** By key. An unset key has the value null. */
+export type SettingValues = Record<string, string | null>;
+
 export interface SettingAssignment {
   key: string;
   /** Null unsets the key. */

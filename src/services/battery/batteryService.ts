@@ -20,6 +20,7 @@ import type { SnapshotStore } from '@/stores/snapshotStore';
 
 export interface BatteryService {
   readDozeState(shell: DeviceShell): Promise<DozeState>;
+  readDozeForced(shell: DeviceShell): Promise<boolean>;
   setDozeForced(shell: DeviceShell, isForced: boolean): Promise<void>;
   readAdaptiveBattery(shell: DeviceShell): Promise<boolean>;
   /** Resolves the assignments that undo the change. */
@@ -40,6 +41,7 @@ export function createBatteryService(
   globalSettings: GlobalSettingsService,
 ): BatteryService {
   return {
+    readDozeForced,
     async readDozeState(shell) {
       const [deepIdleState, isForced] = await Promise.all([
         readCommandOutput(shell, GET_DEEP_IDLE_STATE_COMMAND),

@@ -1,7 +1,11 @@
-import { resolveDnsMode, type DnsMode, type DnsState } from '@/domain/dns/dnsState';
+import {
+  DNS_SETTING_KEYS,
+  resolveDnsState,
+  type DnsMode,
+  type DnsState,
+} from '@/domain/dns/dnsState';
 import { hostnameSchema } from '@/domain/dns/hostname';
 import {
-  DNS_DEFAULT_MODE_KEY,
   DNS_MODE_KEY,
   DNS_SPECIFIER_KEY,
   type SettingAssignment,
@@ -22,12 +26,7 @@ export interface DnsService {
 export function createDnsService(globalSettings: GlobalSettingsService): DnsService {
   return {
     async readDnsState(shell) {
-      const [mode, defaultMode, specifier] = await Promise.all([
-        globalSettings.readSetting(shell, DNS_MODE_KEY),
-        globalSettings.readSetting(shell, DNS_DEFAULT_MODE_KEY),
-        globalSettings.readSetting(shell, DNS_SPECIFIER_KEY),
-      ]);
-      return { mode: resolveDnsMode(mode, defaultMode), hostname: specifier || null };
+      return resolveDnsState(await globalSettings.readSettings(shell, DNS_SETTING_KEYS));
     },
     async applyDns(shell, request) {
       const assignments: SettingAssignment[] = [{ key: DNS_MODE_KEY, value: request.mode }];

@@ -7,7 +7,11 @@ import {
 import { COMMAND_TIMEOUT_MS, type ShellResult } from '@/domain/commands/shellResult';
 import { orderDnsAssignments } from '@/domain/dns/dnsState';
 import { OperationError } from '@/domain/failures/operationError';
-import { getSettingSnapshotKey, type SettingAssignment } from '@/domain/settings/globalSettings';
+import {
+  getSettingSnapshotKey,
+  type SettingAssignment,
+  type SettingValues,
+} from '@/domain/settings/globalSettings';
 import type { DeviceShell } from '@/ports/deviceShell';
 import type { ShellChannel } from '@/ports/shellChannel';
 import type { PrivilegeService } from '@/services/access/privilegeService';
@@ -19,6 +23,7 @@ import type { SnapshotStore } from '@/stores/snapshotStore';
 export interface GlobalSettingsService {
   /** Resolves null when the key is unset. */
   readSetting(shell: DeviceShell, key: string): Promise<string | null>;
+  readSettings(shell: DeviceShell, keys: readonly string[]): Promise<SettingValues>;
   /** Writes each key that differs. Resolves the assignments that undo the writes. */
   writeSettings(shell: DeviceShell, assignments: SettingAssignment[]): Promise<SettingAssignment[]>;
 }
@@ -82,6 +87,10 @@ export function createGlobalSettingsService(dependencies: Dependencies): GlobalS
 
   return {
     readSetting,
+    async readSettings(shell, keys) {
+      const entries = keys.map(async (key) => [key, await readSetting(shell, key)] as const);
+      return Object.fromEntries(await Promise.all(entries));
+    },
     writeSettings: (shell, assignments) =>
       writeLock.runExclusive(async () => {
         const undoAssignments: SettingAssignment[] = [];
