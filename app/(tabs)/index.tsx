@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppsToolCard } from '@/components/apps/AppsToolCard';
+import { ChangesSection } from '@/components/home/ChangesSection';
 import { ChannelCard } from '@/components/home/ChannelCard';
 import {
   BatteryToolCard,
@@ -9,6 +12,8 @@ import {
   SpeedToolCard,
 } from '@/components/home/TuningToolCards';
 import { UnreadableDataNotice } from '@/components/home/UnreadableDataNotice';
+import { OtgToolCard } from '@/components/otg/OtgToolCard';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
@@ -23,6 +28,14 @@ export default function HomeScreen(): ReactElement {
       variant="tab"
       title={t('common.appName')}
       subtitle={t('home.device', { model, androidVersion })}
+      actions={
+        <IconButton
+          variant="round"
+          icon="console"
+          label={t('home.console')}
+          onPress={() => router.navigate('/console')}
+        />
+      }
     >
       <ScrollBody isRefreshable>
         <ChannelCard />
@@ -33,8 +46,11 @@ export default function HomeScreen(): ReactElement {
             <DnsToolCard />
             <BatteryToolCard />
             <BootToolCard />
+            <AppsToolCard />
+            <OtgToolCard />
           </TileGrid>
         </Section>
+        <ChangesSection />
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { isToday, isYesterday } from 'date-fns';
 import type { i18n } from 'i18next';
 
-import type { DisplaySize } from '@/domain/display/displayState';
+import type { DisplayMetrics, DisplaySize } from '@/domain/display/displayState';
 
 export interface Formatters {
   formatNumber(value: number): string;
@@ -13,6 +13,11 @@ export interface Formatters {
   formatFileSize(sizeBytes: number): string;
   formatAnimationScale(scale: number): string;
   formatDisplaySize(size: DisplaySize): string;
+  formatDisplayMetrics(metrics: DisplayMetrics): string;
+}
+
+function formatDisplaySize({ width, height }: DisplaySize): string {
+  return `${width} × ${height}`;
 }
 
 /** Create once per language: an `Intl` formatter is slow to construct on Hermes. */
@@ -47,7 +52,9 @@ export function createFormatters({ t, language }: i18n): Formatters {
         return t('units.megabytes', { value: roundedFormat.format(sizeBytes / 1e6) });
       return t('units.kilobytes', { value: roundedFormat.format(sizeBytes / 1e3) });
     },
-    formatDisplaySize: ({ width, height }) => `${width} × ${height}`,
+    formatDisplaySize,
+    formatDisplayMetrics: ({ size, density }) =>
+      `${formatDisplaySize(size)} · ${t('units.dpi', { value: density })}`,
     formatAnimationScale: (scale) =>
       scale === 0 ? t('common.off') : `${numberFormat.format(scale)}×`,
   };

@@ -33,7 +33,7 @@ export function ResolutionSection({
   disabled,
 }: ResolutionSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDisplaySize } = useFormatters();
+  const { formatDisplayMetrics, formatDisplaySize } = useFormatters();
   const { displayPresetStore, ports } = useServices();
   const userPresets = useUserList(displayPresetStore);
   const sheet = useDisclosure();
@@ -73,7 +73,7 @@ export function ResolutionSection({
       <SelectableRow
         key={id}
         title={id === NATIVE_PRESET_ID ? t('speed.nativeSize') : name}
-        subtitle={`${formatDisplaySize(size)} · ${t('units.dpi', { value: density })}`}
+        subtitle={formatDisplayMetrics({ size, density })}
         subtitleVariant="mono"
         isSelected={isSameSize(size, draft.size)}
         disabled={disabled}

@@ -1,4 +1,5 @@
 import { apps, packageFailures } from './en/apps';
+import { changes, repair, steps } from './en/changes';
 import { common, tabs, units, validation } from './en/common';
 import { history } from './en/history';
 import { access, home } from './en/home';
@@ -16,6 +17,7 @@ export const en = {
   apps,
   battery,
   boot,
+  changes,
   common,
   dns,
   failures: { ...systemFailures, ...packageFailures, ...installFailures, ...otgFailures },
@@ -25,9 +27,11 @@ export const en = {
   keepChanges,
   otg,
   packageLists,
+  repair,
   settings,
   shellConsole,
   speed,
+  steps,
   tabs,
   units,
   validation,

@@ -4,6 +4,7 @@ export const home = {
   connected: 'Connected. Every tool is ready.',
   notConnected: 'Start Shizuku or use root to unlock every tool.',
   secureSettingsOnly: 'Animations and DNS work. Start Shizuku or use root for the rest.',
+  console: 'Console for this phone',
   tools: 'Tools',
   mixedScales: 'Mixed',
   blocksAds: '{{name}} · blocks ads',

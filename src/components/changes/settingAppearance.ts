@@ -1,0 +1,7 @@
+export const SETTING_APPEARANCE = {
+  animation: { icon: 'speedometer', tone: 'accent' },
+  display: { icon: 'aspect-ratio', tone: 'accent' },
+  dns: { icon: 'shield-lock-outline', tone: 'success' },
+  adaptiveBattery: { icon: 'battery-heart', tone: 'success' },
+  doze: { icon: 'weather-night', tone: 'violet' },
+} as const;
