@@ -65,9 +65,9 @@ function sendIfUnchanged(session: WizardSession, inspection: Inspection, now: nu
     inspection.lockState === session.initialLockState &&
     listAvailableActions(checked.session).includes(session.action);
   if (!isUnchanged) return checked;
-  const command = buildLockCommand(session);
-  const sentSession = { ...checked.session, attempt: { command, sentAt: now } };
-  return createTransition(sentSession, 'waitingForKeys', { type: 'sendCommand', command });
+  const attempt = { command: buildLockCommand(session), sentAt: now };
+  const sentSession = { ...checked.session, attempt };
+  return createTransition(sentSession, 'waitingForKeys', { type: 'sendCommand', attempt });
 }
 
 function loseConnection(session: WizardSession): Transition {

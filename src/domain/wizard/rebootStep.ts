@@ -21,14 +21,17 @@ export function reduceReboot(session: WizardSession, event: WizardEvent): Transi
   const { message } = session;
   switch (event.type) {
     case 'connected':
-      return session.hasRealSerial ? startCheck(session) : null;
+      return event.mode === 'fastboot' ? startCheck(session) : null;
     case 'fastbootAttached':
       return createTransition(
         { ...session, fastbootAttachedAt: event.attachedAt },
         'waitingForPermission',
       );
-    case 'fastbootUnmatched':
-      return resumeTimer({ ...session, otherDeviceSerial: event.otherDeviceSerial });
+    case 'fastbootUnmatched': {
+      const nextSession = { ...session, otherDeviceSerial: event.otherDeviceSerial };
+      if (message === 'waitingForPermission') return resumeTimer(nextSession);
+      return createTransition(nextSession, message);
+    }
     case 'appRestarted':
       return message === 'fastbootTimeout' ? null : resumeTimer(session);
     case 'deadlineReached':

@@ -80,7 +80,7 @@ export function reduceResult(
   switch (event.type) {
     case 'connected':
     case 'readRequested':
-      return session.hasRealSerial ? startReading(session) : null;
+      return startReading(session);
     case 'lockStateRead':
       return isReading ? applyReading(session, event, now) : null;
     case 'readFailed':

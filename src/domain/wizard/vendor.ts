@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { SAMSUNG_VENDOR_ID } from '@/domain/otg/otgDevice';
+
 /** The vendors whose bootloaders need more than `flashing unlock`. */
 export const vendorSchema = z.enum(['samsung', 'xiaomi', 'motorola', 'sony', 'huawei']);
 export type Vendor = z.infer<typeof vendorSchema>;
 
 const VENDORS: Record<Vendor, { usbVendorId: number; namePattern: RegExp }> = {
-  samsung: { usbVendorId: 0x04e8, namePattern: /^samsung/i },
+  samsung: { usbVendorId: SAMSUNG_VENDOR_ID, namePattern: /^samsung/i },
   xiaomi: { usbVendorId: 0x2717, namePattern: /^(xiaomi|redmi|poco)/i },
   motorola: { usbVendorId: 0x22b8, namePattern: /^motorola/i },
   sony: { usbVendorId: 0x0fce, namePattern: /^sony/i },

@@ -37,12 +37,12 @@ export type UserEvent =
 export type WizardEvent =
   | UserEvent
   | { type: 'appRestarted' }
-  /** The device with the session's serial accepts commands, over ADB or fastboot. */
-  | { type: 'connected' }
+  /** The device with the session's serial accepts commands. */
+  | { type: 'connected'; mode: 'adb' | 'fastboot' }
   | { type: 'disconnected' }
   /** A fastboot device has attached. Its serial is unreadable until permission is granted. */
   | { type: 'fastbootAttached'; attachedAt: number }
-  /** That device has detached, or has turned out to be the one with `otherDeviceSerial`. */
+  /** No such device awaits permission. `otherDeviceSerial` is one that turned out not to match. */
   | { type: 'fastbootUnmatched'; otherDeviceSerial?: string }
   | { type: 'deadlineReached' }
   | { type: 'rebootFailed'; errorOutput?: string }
@@ -60,7 +60,7 @@ export type WizardEffect =
   | { type: 'inspectDevice' }
   | { type: 'rebootToBootloader' }
   | { type: 'startTimer'; deadline: number }
-  | { type: 'sendCommand'; command: string }
+  | { type: 'sendCommand'; attempt: WizardAttempt }
   | { type: 'pollLockState' }
   | { type: 'readLockState' };
 

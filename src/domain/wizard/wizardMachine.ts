@@ -2,7 +2,7 @@ import { reducePreparation, startCheck } from './preparationSteps';
 import { reduceReboot } from './rebootStep';
 import { reduceKeyWait, reduceResult } from './resultSteps';
 import { createTransition, type Transition, type WizardEvent } from './wizardEvent';
-import { hasResult, isCancellable, type WizardSession } from './wizardSession';
+import { isCancellable, isDismissible, type WizardSession } from './wizardSession';
 
 /**
  * Returns the next session and the effects to perform once it is stored, or null when `event` does
@@ -18,7 +18,9 @@ export function reduceWizard(
     return isCancellable(session) ? createTransition(session, 'cancelled') : null;
   }
   if (event.type === 'dismissed') {
-    return hasResult(session) ? { session: { ...session, isDismissed: true }, effects: [] } : null;
+    return isDismissible(session)
+      ? { session: { ...session, isDismissed: true }, effects: [] }
+      : null;
   }
 
   switch (session.message) {

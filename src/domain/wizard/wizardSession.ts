@@ -50,10 +50,10 @@ export const wizardSessionSchema = z.object({
   startedAt: z.number(),
   /** The model, as the user knows it. */
   deviceLabel: z.string(),
-  /** False when `deviceSerial` does not identify the device on a later attach. */
+  /** False when `deviceSerial` is a generated id, which identifies one attach only. */
   hasRealSerial: z.boolean(),
   vendor: vendorSchema.optional(),
-  /** True once the user has left a session that has ended or is unconfirmed. */
+  /** True once the user has closed the session, which then ignores every event. */
   isDismissed: z.boolean(),
   oemUnlock: z.enum(['allowed', 'notAllowed', 'unknown']).optional(),
   /** What Android reported before the reboot. */
@@ -131,6 +131,11 @@ export function hasResult({ state, message }: WizardSession): boolean {
 export function isCancellable(session: WizardSession): boolean {
   const { message } = session;
   return !hasResult(session) && message !== 'waitingForKeys' && message !== 'readingResult';
+}
+
+/** True when nothing has started yet, or nothing is left to do. */
+export function isDismissible(session: WizardSession): boolean {
+  return session.message === 'wipeWarning' || hasResult(session);
 }
 
 /** True while there is progress to continue or a result that the user has not left. */
