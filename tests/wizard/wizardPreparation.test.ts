@@ -186,6 +186,12 @@ describe('steps 4 and 5', () => {
   });
 });
 
+test('names a bootloader that calls itself "Android" by its serial', async () => {
+  const wizard = await openWizard('qualcomm');
+
+  expect(wizard.getSession().deviceLabel).toBe(wizard.target.profile.serial);
+});
+
 test('keeps two targets on a hub separate', async () => {
   const first = await openWizard('pixel');
   const second = await openWizard('fastbootd', {}, first.app);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { buildOtgHref } from '@/components/otg/otgRoutes';
 import { Notice } from '@/components/ui/Notice';
 import { hasResult, isResumable, type WizardSession } from '@/domain/wizard/wizardSession';
 import { useServices } from '@/providers/ServicesProvider';
@@ -29,7 +30,7 @@ export function WizardResumeNotice(): ReactElement {
             message={t(`wizard.resume.${kind}`, { device, step })}
             action={{
               label: t(kind === 'unfinished' ? 'wizard.resume.continue' : 'wizard.resume.open'),
-              onPress: () => router.navigate(`/otg/${encodeURIComponent(deviceSerial)}/wizard`),
+              onPress: () => router.navigate(buildOtgHref(deviceSerial, 'wizard')),
             }}
           />
         );

@@ -13,7 +13,7 @@ const messages = {
   },
   waitingForDevice: {
     title: 'Connect {{device}}',
-    body: 'Plug it in, allow USB access, and accept its prompt if it shows one. The wizard then continues.',
+    body: 'Plug it in, allow USB access, and accept its prompt if it shows one. The wizard continues by itself.',
   },
   checkFailed: {
     title: 'Could not check {{device}}',
@@ -29,7 +29,7 @@ const messages = {
   },
   waitingForFastboot: {
     title: 'Waiting for fastboot',
-    body: '{{device}} is restarting. Keep the cable plugged in.',
+    body: 'Keep the cable plugged in while {{device}} restarts into its bootloader.',
   },
   waitingForPermission: {
     title: 'Allow USB access',
@@ -75,9 +75,9 @@ const messages = {
   },
   unchanged: {
     title: 'Not unlocked',
-    body: 'At {{time}}, {{device}} reported that it was still locked.',
+    body: '{{device}} was still locked at the last reading ({{time}}).',
     title_lock: 'Not locked',
-    body_lock: 'At {{time}}, {{device}} reported that it was still unlocked.',
+    body_lock: '{{device}} was still unlocked at the last reading ({{time}}).',
   },
   commandFailed: {
     title: 'Unlock failed',
@@ -133,6 +133,7 @@ export const wizard = {
   checkAgain: 'Check again',
   stopWaiting: 'Stop waiting',
   readAgain: 'Read again',
+  dismiss: 'Close without a result',
   startAgain: 'Start again',
   cancel: 'Cancel wizard',
   openPanel: 'Open Fastboot Panel',
@@ -150,12 +151,12 @@ export const wizard = {
   },
   vendors: {
     xiaomi:
-      'Xiaomi phones unlock only with a Xiaomi account and Xiaomi’s own unlock tool. Without them, expect {{device}} to refuse.',
+      'Xiaomi phones unlock only with a Xiaomi account and Xiaomi’s own unlock tool. Without them, {{device}} usually refuses.',
     motorola:
-      'Motorola phones need an unlock code from Motorola’s website, which this wizard cannot send. Expect {{device}} to refuse.',
-    sony: 'Sony phones need an unlock code from Sony’s website, which this wizard cannot send. Expect {{device}} to refuse.',
+      'Motorola phones need an unlock code from Motorola’s website, which this wizard cannot send. Without it, {{device}} usually refuses.',
+    sony: 'Sony phones need an unlock code from Sony’s website, which this wizard cannot send. Without it, {{device}} usually refuses.',
     huawei:
-      'Huawei phones need an unlock code, and Huawei stopped issuing them in 2018. Expect {{device}} to refuse.',
+      'Huawei phones need an unlock code, and Huawei stopped issuing them in 2018. Without one, {{device}} usually refuses.',
   },
   notices: {
     erase: 'Confirming erases everything on {{device}}.',
@@ -163,7 +164,7 @@ export const wizard = {
     brick:
       'Locking can brick {{device}} for good if it runs a custom ROM, root or an older Android version than before. Sysdeck cannot check this.',
     oemUnlockUnknown:
-      '{{device}} does not report this setting to Sysdeck. Its bootloader is asked next.',
+      '{{device}} does not say whether OEM unlocking is on. Its bootloader is asked next.',
     lockWithoutAbility:
       'Sysdeck could not read whether OEM unlocking is on. If it is off, {{device}} cannot be unlocked again.',
     promptMayBeOpen: 'If {{device}} still shows its prompt, confirming it still erases everything.',
@@ -192,7 +193,7 @@ export const wizard = {
     battery: { title: 'Battery', passed: 'Charged enough', failed: 'Too low' },
     notReported: 'Not reported',
   },
-  reply: 'Bootloader’s reply',
+  reply: 'Reply from the phone',
   command: 'Command',
   confirmation: {
     title: { unlock: 'Unlock {{device}}?', lock: 'Lock {{device}}?' },
