@@ -16,7 +16,12 @@ function listLabels(apps) {
 
 describe('the app list', () => {
   test('is sorted by label without regard to case and accents', () => {
-    const apps = createApps({ label: 'Zoo' }, { label: 'Éclair' }, { label: 'atlas' }, { label: 'Fax' });
+    const apps = createApps(
+      { label: 'Zoo' },
+      { label: 'Éclair' },
+      { label: 'atlas' },
+      { label: 'Fax' },
+    );
 
     expect(listLabels(apps)).toEqual(['atlas', 'Éclair', 'Fax', 'Zoo']);
   });
@@ -62,7 +67,9 @@ describe('the app list', () => {
 
 describe('buildProtectionMap', () => {
   test('blocks a renamed Shizuku through its role', () => {
-    const protections = buildProtectionMap('app.sysdeck', [{ package: 'org.fork', role: 'shizuku' }]);
+    const protections = buildProtectionMap('app.sysdeck', [
+      { package: 'org.fork', role: 'shizuku' },
+    ]);
 
     expect(protections.get('org.fork')).toEqual({ level: 'blocked', reason: 'shizuku' });
   });
@@ -85,7 +92,8 @@ describe('parsePackageList', () => {
   });
 
   test('skips linker warnings and carriage returns', () => {
-    const output = 'WARNING: linker: unused DT entry\r\npackage:android\r\npackage:com.example.a\r\r\n';
+    const output =
+      'WARNING: linker: unused DT entry\r\npackage:android\r\npackage:com.example.a\r\r\n';
 
     expect([...parsePackageList(output).keys()]).toEqual(['android', 'com.example.a']);
   });

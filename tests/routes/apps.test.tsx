@@ -2,7 +2,13 @@ import { getStringAsync } from 'expo-clipboard';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { bindDevice, FEED, listDebloatRecords, USER_APP, WEATHER } from '../support/packageContext';
-import { advanceTime, pressBackButton, pressControl, renderApp, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  pressBackButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import { createTestContext } from '../support/testContext';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
@@ -51,7 +57,9 @@ describe('the list', () => {
 
   test('recovers from a failed read through Retry', async () => {
     const context = createTestContext();
-    const listSpy = jest.spyOn(context.ports.packageCatalog, 'listPackages').mockRejectedValue(new Error('binder died'));
+    const listSpy = jest
+      .spyOn(context.ports.packageCatalog, 'listPackages')
+      .mockRejectedValue(new Error('binder died'));
     await renderApp('/apps', context);
     listSpy.mockRestore();
 
@@ -82,8 +90,12 @@ describe('App Detail', () => {
     await pressControl('Disable');
     await pressControl('Back');
 
-    expect(screen.getByRole('button', { name: new RegExp(USER_APP) })).toHaveTextContent(/Disabled/);
-    expect(listDebloatRecords(services)).toMatchObject([{ package: USER_APP, action: 'disabled', restored: false }]);
+    expect(screen.getByRole('button', { name: new RegExp(USER_APP) })).toHaveTextContent(
+      /Disabled/,
+    );
+    expect(listDebloatRecords(services)).toMatchObject([
+      { package: USER_APP, action: 'disabled', restored: false },
+    ]);
 
     await pressControl(new RegExp(USER_APP));
     await pressControl('Enable');
@@ -196,7 +208,10 @@ describe('batches', () => {
     await pressControl(/System UI/, 'checkbox');
     await pressControl('Disable');
 
-    expect(listDebloatRecords(services).map((record) => record.package)).toEqual(['com.android.systemui', FEED]);
+    expect(listDebloatRecords(services).map((record) => record.package)).toEqual([
+      'com.android.systemui',
+      FEED,
+    ]);
   });
 
   test('field case 13: the rest of a batch is resumed after Shizuku starts again', async () => {
@@ -248,7 +263,10 @@ describe('an imported list', () => {
     await pasteList(`package:${FEED}\r\npackage:${WEATHER}\r\n`);
     await pressControl('Disable');
 
-    expect([FEED, WEATHER].map((name) => phone.state.packages[name].enabled)).toEqual([false, false]);
+    expect([FEED, WEATHER].map((name) => phone.state.packages[name].enabled)).toEqual([
+      false,
+      false,
+    ]);
     expect(getTapCount()).toBe(3);
   });
 

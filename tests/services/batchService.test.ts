@@ -1,6 +1,13 @@
 import { createServices } from '@/services/createServices';
 
-import { bindDevice, FEED, listDebloatRecords, USER_APP, WEATHER, withholdResult } from '../support/packageContext';
+import {
+  bindDevice,
+  FEED,
+  listDebloatRecords,
+  USER_APP,
+  WEATHER,
+  withholdResult,
+} from '../support/packageContext';
 import { createTestContext } from '../support/testContext';
 
 function createContext(options = {}) {
@@ -30,7 +37,10 @@ test('field case 1: a batch removes no blocked or unacknowledged package', async
 
   await startBatch('uninstall', ['android', 'com.android.systemui']);
 
-  expect(getBatch().items.map((item) => item.failure.reason)).toEqual(['packageBlocked', 'criticalUnconfirmed']);
+  expect(getBatch().items.map((item) => item.failure.reason)).toEqual([
+    'packageBlocked',
+    'criticalUnconfirmed',
+  ]);
   expect(phone.commandLog).toEqual([]);
 });
 
@@ -74,7 +84,10 @@ test('Undo of an uninstall leaves a disabled app disabled', async () => {
 
   await batchService.undoBatch(thisPhone);
 
-  expect([await getState('com.example.games'), await getState(FEED)]).toEqual(['disabled', 'enabled']);
+  expect([await getState('com.example.games'), await getState(FEED)]).toEqual([
+    'disabled',
+    'enabled',
+  ]);
 });
 
 test('Undo leaves out a deleted user app', async () => {

@@ -1,6 +1,12 @@
 import { createServices } from '@/services/createServices';
 
-import { bindDevice, FEED, listDebloatRecords, USER_APP, withholdResult } from '../support/packageContext';
+import {
+  bindDevice,
+  FEED,
+  listDebloatRecords,
+  USER_APP,
+  withholdResult,
+} from '../support/packageContext';
 import { createTestContext, listHistory } from '../support/testContext';
 
 function createContext(options = {}) {
@@ -27,7 +33,9 @@ describe('protection', () => {
     const { phone, changePackage } = createContext();
 
     for (const action of ['disable', 'uninstall'] as const) {
-      await expect(changePackage(action, packageName, true)).rejects.toMatchObject({ reason: 'packageBlocked' });
+      await expect(changePackage(action, packageName, true)).rejects.toMatchObject({
+        reason: 'packageBlocked',
+      });
     }
     expect(phone.commandLog).toEqual([]);
   });
@@ -36,7 +44,9 @@ describe('protection', () => {
     const { phone, changePackage } = createContext();
     phone.state.roles.launcher = USER_APP;
 
-    await expect(changePackage('disable', USER_APP)).rejects.toMatchObject({ reason: 'criticalUnconfirmed' });
+    await expect(changePackage('disable', USER_APP)).rejects.toMatchObject({
+      reason: 'criticalUnconfirmed',
+    });
   });
 
   test('disables a critical package that is acknowledged', async () => {
@@ -51,7 +61,9 @@ describe('protection', () => {
     const { changePackage, setPackageState, getState } = createContext();
     await changePackage('uninstall', 'com.android.settings', true);
 
-    await expect(setPackageState('disabled', 'com.android.settings')).rejects.toMatchObject({ reason: 'criticalUnconfirmed' });
+    await expect(setPackageState('disabled', 'com.android.settings')).rejects.toMatchObject({
+      reason: 'criticalUnconfirmed',
+    });
     expect(await getState('com.android.settings')).toBe('removed');
   });
 });
@@ -61,40 +73,54 @@ describe('failures', () => {
     ['uninstall', 'com.example.parental', 'pixel8', 'uninstallRestricted'],
     ['uninstall', 'com.example.workprofile', 'pixel8', 'uninstallDeviceAdmin'],
     ['disable', FEED, 'xiaomi', 'disableSystemRefused'],
-  ] as const)('field case 3: %s of %s on %s fails as %s and leaves no record', async (action, packageName, profile, reason) => {
-    const { services, changePackage } = createContext({ profile });
+  ] as const)(
+    'field case 3: %s of %s on %s fails as %s and leaves no record',
+    async (action, packageName, profile, reason) => {
+      const { services, changePackage } = createContext({ profile });
 
-    await expect(changePackage(action, packageName)).rejects.toMatchObject({ reason });
-    expect(services.debloatStore.getState()).toEqual({ records: [], intents: [] });
-    expect(listSnapshots(services)).toEqual([]);
-  });
+      await expect(changePackage(action, packageName)).rejects.toMatchObject({ reason });
+      expect(services.debloatStore.getState()).toEqual({ records: [], intents: [] });
+      expect(listSnapshots(services)).toEqual([]);
+    },
+  );
 
   test('field case 4: an uninstall that prints Success and changes nothing has failed', async () => {
     const { services, changePackage } = createContext({ profile: 'xiaomi' });
 
-    await expect(changePackage('uninstall', 'com.example.market')).rejects.toMatchObject({ reason: 'noEffect' });
+    await expect(changePackage('uninstall', 'com.example.market')).rejects.toMatchObject({
+      reason: 'noEffect',
+    });
     expect(listHistory(services)[0]).toMatchObject({ status: 'failed', stdout: 'Success\n' });
     expect(listDebloatRecords(services)).toEqual([]);
   });
 
   test('field case 5: "Unknown command: install-existing" means that restore is unavailable', async () => {
     const { phone, changePackage } = createContext();
-    phone.scriptReply('install-existing', { exitCode: 255, stdout: 'Unknown command: install-existing\n' });
+    phone.scriptReply('install-existing', {
+      exitCode: 255,
+      stdout: 'Unknown command: install-existing\n',
+    });
 
-    await expect(changePackage('restore', 'com.example.stickers')).rejects.toMatchObject({ reason: 'restoreUnavailable' });
+    await expect(changePackage('restore', 'com.example.stickers')).rejects.toMatchObject({
+      reason: 'restoreUnavailable',
+    });
   });
 
   test('cannot restore a deleted user app', async () => {
     const { changePackage } = createContext();
     await changePackage('uninstall', USER_APP);
 
-    await expect(changePackage('restore', USER_APP)).rejects.toMatchObject({ reason: 'packageDeleted' });
+    await expect(changePackage('restore', USER_APP)).rejects.toMatchObject({
+      reason: 'packageDeleted',
+    });
   });
 
   test('leaves no intent and no snapshot without elevation', async () => {
     const { services, changePackage } = createContext({ scenario: 'fresh' });
 
-    await expect(changePackage('disable', FEED)).rejects.toMatchObject({ reason: 'noElevatedAccess' });
+    await expect(changePackage('disable', FEED)).rejects.toMatchObject({
+      reason: 'noElevatedAccess',
+    });
     expect(services.debloatStore.getState().intents).toEqual([]);
     expect(listSnapshots(services)).toEqual([]);
   });
@@ -107,7 +133,9 @@ describe('snapshots', () => {
     await changePackage('disable', FEED);
     await changePackage('uninstall', FEED);
 
-    expect(listSnapshots(services)).toMatchObject([{ key: `package:${FEED}`, originalValue: 'enabled' }]);
+    expect(listSnapshots(services)).toMatchObject([
+      { key: `package:${FEED}`, originalValue: 'enabled' },
+    ]);
   });
 
   test('returns an uninstalled app to disabled, which deletes its snapshot', async () => {

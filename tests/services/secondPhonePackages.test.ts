@@ -10,7 +10,10 @@ async function createContext(targetId) {
 
 /** The ADB client yields through timers. */
 async function settlePromise(promise) {
-  const [[result]] = await Promise.all([Promise.allSettled([promise]), jest.advanceTimersByTimeAsync(5000)]);
+  const [[result]] = await Promise.all([
+    Promise.allSettled([promise]),
+    jest.advanceTimersByTimeAsync(5000),
+  ]);
   return result.status === 'fulfilled' ? result.value : result.reason;
 }
 
@@ -20,13 +23,14 @@ afterEach(() => jest.useRealTimers());
 describe.each(['pixel', 'android6'])('the target %s', (targetId) => {
   test('lists each package with its type and state', async () => {
     const { target, listApps } = await createContext(targetId);
-    const describeApp = (app) => [
-      app.package,
-      app.isSystem,
-      app.isUpdatedSystemApp,
-      app.installedForUser && app.enabled,
-      app.installedForUser,
-    ].join();
+    const describeApp = (app) =>
+      [
+        app.package,
+        app.isSystem,
+        app.isUpdatedSystemApp,
+        app.installedForUser && app.enabled,
+        app.installedForUser,
+      ].join();
 
     const apps = await settlePromise(listApps());
 
@@ -39,7 +43,10 @@ describe.each(['pixel', 'android6'])('the target %s', (targetId) => {
 
     const rolePackages = await settlePromise(device.catalog.getRolePackages());
 
-    const expectedRoles = Object.entries(target.getPhone().state.roles).map(([role, name]) => ({ role, package: name }));
+    const expectedRoles = Object.entries(target.getPhone().state.roles).map(([role, name]) => ({
+      role,
+      package: name,
+    }));
     expect(rolePackages).toEqual(expect.arrayContaining(expectedRoles));
   });
 
@@ -55,7 +62,10 @@ describe.each(['pixel', 'android6'])('the target %s', (targetId) => {
 
 test('an error without an exit code is not read as an empty list', async () => {
   const { target, listApps } = await createContext('android6');
-  target.getPhone().scriptReply('pm list', { exitCode: 1, stderr: 'Error: Could not access the Package Manager.\n' });
+  target.getPhone().scriptReply('pm list', {
+    exitCode: 1,
+    stderr: 'Error: Could not access the Package Manager.\n',
+  });
 
   expect(await settlePromise(listApps())).toMatchObject({ reason: 'unexpectedOutput' });
 });
@@ -76,7 +86,9 @@ test('the records of a second phone do not apply to this phone', async () => {
   await thisPhone.setPackageState('enabled', FEED);
 
   expect(await thisPhone.listReturnedRecords()).toEqual([]);
-  expect(listDebloatRecords(services)).toMatchObject([{ deviceSerial: device.shell.deviceSerial, restored: false }]);
+  expect(listDebloatRecords(services)).toMatchObject([
+    { deviceSerial: device.shell.deviceSerial, restored: false },
+  ]);
   expect(services.snapshotStore.getState().snapshots).toHaveLength(1);
 });
 
@@ -89,5 +101,8 @@ test('a batch pauses when the cable is unplugged', async () => {
   usb.detachTarget('pixel');
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(getBatch()).toMatchObject({ status: 'paused', items: [{ status: 'done' }, { status: 'pending' }] });
+  expect(getBatch()).toMatchObject({
+    status: 'paused',
+    items: [{ status: 'done' }, { status: 'pending' }],
+  });
 });

@@ -40,4 +40,3 @@ export function withholdResult({ ports: { shellChannel } }, text: string): void 
     return new Promise(() => {});
   };
 }
-

@@ -46,7 +46,12 @@ export function BatchPlanGroups(props: BatchPlanGroupsProps): ReactElement {
             <SelectableRow
               role="checkbox"
               title={app.label}
-              subtitle={describeProtection(app)}
+              subtitle={[
+                describeProtection(app),
+                isPermanent(app) && t('apps.change.effects.permanent'),
+              ]
+                .filter(Boolean)
+                .join('\n')}
               isSelected={acknowledgedNames.has(app.package)}
               onPress={() => onToggleCritical(app.package)}
             />

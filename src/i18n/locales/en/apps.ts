@@ -35,11 +35,11 @@ export const apps = {
     boot: 'Android does not start without it.',
   },
   criticalRisks: {
-    boot: 'Without it the phone may fail to start until a factory reset.',
-    interface: 'Without it you may lose the status bar, the lock screen or Settings.',
-    launcher: 'Without it you may have no home screen and no recent apps.',
-    keyboard: 'Without it you may be unable to type your password after a restart.',
-    calls: 'Without it calls may fail, emergency calls too.',
+    boot: 'Without it, the phone may fail to start until a factory reset.',
+    interface: 'Without it, you may lose the status bar, the lock screen or Settings.',
+    launcher: 'Without it, you may have no home screen and no recent apps.',
+    keyboard: 'Without it, you may be unable to type your password after a restart.',
+    calls: 'Without it, calls may fail, emergency calls too.',
     services: 'Many other apps stop working without it.',
   },
   detail: {
@@ -100,7 +100,8 @@ export const apps = {
       disable:
         'Disabled apps stop and leave the launcher. Their data stays, and you can undo this.',
       enable: 'Enabled apps can run again, with the data they had.',
-      uninstall: 'App data is deleted. System apps can be restored, but their data cannot.',
+      uninstall:
+        'App data is deleted. System apps can be restored without it. User apps cannot be restored.',
       restore: 'Restored apps come back without their old data.',
     },
     restoreUnavailable:
