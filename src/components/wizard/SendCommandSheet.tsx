@@ -29,6 +29,7 @@ export function SendCommandSheet({ wizard, onClose }: SendCommandSheetProps): Re
     hasRealSerial,
   } = wizard.session;
   const command = buildLockCommand(wizard.session);
+  const serialText = hasRealSerial ? deviceSerial : t('wizard.checks.noSerial');
   const isLock = action === 'lock';
   const word = t('wizard.confirmation.lockWord');
   const fieldLabel = t('wizard.confirmation.typeWord', { word });
@@ -43,7 +44,7 @@ export function SendCommandSheet({ wizard, onClose }: SendCommandSheetProps): Re
     <ConfirmSheet
       icon={isLock ? 'lock-outline' : 'lock-open-variant-outline'}
       title={t(`wizard.confirmation.title.${action}`, { device })}
-      subtitle={hasRealSerial ? deviceSerial : t('wizard.checks.noSerial')}
+      subtitle={serialText === device ? undefined : serialText}
       message={t('wizard.confirmation.message', { device })}
       warning={isLock ? t('wizard.notices.brick', { device }) : undefined}
       command={command}

@@ -88,12 +88,14 @@ function listResultButtons(wizard: Wizard, t: TFunction): StepButton[] {
       return [doneButton];
     case 'unchanged':
       return [doneButton, ...readButtons];
-    case 'unconfirmed':
+    case 'unconfirmed': {
+      const connectionButtons = [...listRetryButtons(wizard, t), ...readButtons];
+      const laterButton = { label: t('wizard.checkLater'), onPress: navigateBack };
       return [
-        ...listRetryButtons(wizard, t),
-        ...readButtons,
+        ...(connectionButtons.length > 0 ? connectionButtons : [laterButton]),
         { label: t('wizard.dismiss'), variant: 'secondary', onPress: dismissSession },
       ];
+    }
     default:
       if (!device) return [doneButton];
       return [

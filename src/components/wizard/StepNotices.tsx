@@ -31,7 +31,7 @@ function listLockNotices(session: WizardSession, t: TFunction): NoticeProps[] {
 }
 
 function createPanelNotice(message: string, serial: string, t: TFunction): NoticeProps {
-  const onPress = (): void => router.navigate(buildOtgHref(serial, 'fastboot'));
+  const onPress = (): void => router.dismissTo(buildOtgHref(serial, 'fastboot'));
   return { message, tone: 'accent', action: { label: t('wizard.openPanel'), onPress } };
 }
 

@@ -133,6 +133,7 @@ export const wizard = {
   checkAgain: 'Check again',
   stopWaiting: 'Stop waiting',
   readAgain: 'Read again',
+  checkLater: 'Check later',
   dismiss: 'Close without a result',
   startAgain: 'Start again',
   cancel: 'Cancel wizard',
