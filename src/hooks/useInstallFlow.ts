@@ -33,6 +33,14 @@ export interface InstallFlow {
   cancelInstall: () => void;
 }
 
+/** Selects the variant of a text that names a second phone. */
+export function getDeviceTextOptions(device: TargetDevice): {
+  context?: 'secondPhone';
+  device: string;
+} {
+  return { context: isThisPhone(device.shell) ? undefined : 'secondPhone', device: device.name };
+}
+
 /** An upload reports every chunk, and the sheet shows whole percents. */
 function isSameProgress(step: InstallStep | null, progress: InstallProgress): boolean {
   if (step?.phase !== 'uploading' || progress.phase !== 'uploading') return false;
@@ -49,7 +57,6 @@ export function useInstallFlow(device: TargetDevice): InstallFlow {
   const [step, setStep] = useState<InstallStep | null>(null);
   const [pickedFile, setPickedFile] = useState<LocalFile | null>(null);
   const abortController = useRef<AbortController | null>(null);
-  const deviceContext = isThisPhone(device.shell) ? undefined : 'secondPhone';
 
   function createAbortSignal(): AbortSignal {
     abortController.current = new AbortController();
@@ -58,11 +65,8 @@ export function useInstallFlow(device: TargetDevice): InstallFlow {
 
   const inspection = useOperation({
     device,
-    async runOperation(_: void, target) {
+    async runOperation(file: LocalFile, target) {
       const signal = createAbortSignal();
-      setPickedFile(null);
-      const file = await installService.pickFile();
-      setPickedFile(file);
       setStep({ phase: 'inspecting', file });
       const plan = await installService.inspectFile(target, file).finally(() => {
         setStep(null);
@@ -70,7 +74,17 @@ export function useInstallFlow(device: TargetDevice): InstallFlow {
       });
       setStep({ phase: 'confirming', plan });
     },
-    describeFailure: () => ({ title: t('install.failed'), subtitle: pickedFile?.name }),
+    describeFailure: (file) => ({ title: t('install.failed'), subtitle: file.name }),
+  });
+
+  const picking = useOperation({
+    device,
+    async runOperation() {
+      const file = await installService.pickFile();
+      setPickedFile(file);
+      inspection.startOperation(file);
+    },
+    describeFailure: () => ({ title: t('install.failed') }),
   });
 
   function listRetryActions(request: InstallRequest, error: OperationError): FeedbackAction[] {
@@ -96,24 +110,22 @@ export function useInstallFlow(device: TargetDevice): InstallFlow {
     describeFailure: (request, error) => ({
       title: t('install.failed'),
       subtitle: t('install.subject', {
-        context: deviceContext,
+        ...getDeviceTextOptions(device),
         name: request.plan.app.label,
-        device: device.name,
       }),
       actions: listRetryActions(request, error),
     }),
     onSuccess: (_, { plan }) =>
       showSnackbar(
         t('install.installed', {
-          context: deviceContext,
+          ...getDeviceTextOptions(device),
           app: plan.app.label,
-          device: device.name,
         }),
       ),
   });
 
   // A failure sheet can start a retry, so the picked copy stays until that sheet closes.
-  const isBusy = inspection.isPending || installation.isPending;
+  const isBusy = picking.isPending || inspection.isPending || installation.isPending;
   const isFileInUse = isBusy || step !== null || isFailureShown;
   useEffect(() => {
     if (pickedFile && isFileInUse) return () => installService.discardFile(pickedFile);
@@ -129,7 +141,7 @@ export function useInstallFlow(device: TargetDevice): InstallFlow {
     step,
     isLocked,
     isBusy,
-    startInstall: () => (isLocked ? router.navigate('/access') : inspection.startOperation()),
+    startInstall: () => (isLocked ? router.navigate('/access') : picking.startOperation()),
     confirmInstall: installation.startOperation,
     cancelInstall() {
       abortController.current?.abort();

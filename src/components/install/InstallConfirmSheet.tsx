@@ -6,12 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { SheetRows } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { isTargetSdkBlocked, supportsTargetSdkBypass } from '@/domain/install/installOptions';
+import { getDeviceTextOptions } from '@/hooks/useInstallFlow';
 import {
   buildPlanCommand,
   type InstallPlan,
   type InstallRequest,
 } from '@/services/install/installPlan';
-import { isThisPhone, type TargetDevice } from '@/services/targetDevice';
+import type { TargetDevice } from '@/services/targetDevice';
 
 import { InstallDetails } from './InstallDetails';
 
@@ -33,9 +34,8 @@ export function InstallConfirmSheet(props: InstallConfirmSheetProps): ReactEleme
     <ConfirmSheet
       icon="tray-arrow-down"
       title={t('install.confirmTitle', {
-        context: isThisPhone(shell) ? undefined : 'secondPhone',
+        ...getDeviceTextOptions(device),
         app: plan.app.label,
-        device: device.name,
       })}
       subtitle={plan.app.package}
       command={buildPlanCommand(shell, request)}

@@ -7,9 +7,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import type { InstallStep } from '@/hooks/useInstallFlow';
+import { getDeviceTextOptions, type InstallStep } from '@/hooks/useInstallFlow';
 import { useFormatters } from '@/providers/LanguageProvider';
-import { isThisPhone, type TargetDevice } from '@/services/targetDevice';
+import type { TargetDevice } from '@/services/targetDevice';
 import { spacing } from '@/theme/spacing';
 
 interface InstallProgressSheetProps {
@@ -24,9 +24,8 @@ export function InstallProgressSheet(props: InstallProgressSheetProps): ReactEle
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const subtitle = t('install.subject', {
-    context: isThisPhone(device.shell) ? undefined : 'secondPhone',
+    ...getDeviceTextOptions(device),
     name: step.phase === 'inspecting' ? step.file.name : step.plan.app.label,
-    device: device.name,
   });
   return (
     <Sheet

@@ -18,6 +18,11 @@ export function getUploadPath(token: string): string {
   return `${DEVICE_TEMPORARY_DIRECTORY}/sysdeck-${token}.apk`;
 }
 
+/** Android 5 to 7 reject the option. */
+export function buildListVersionCodesCommand(userId: number): string {
+  return buildCommandLine('pm', 'list', 'packages', '--show-versioncode', '--user', userId);
+}
+
 /** The text of an upload in History. The transport decides how the bytes travel. */
 export function describeUpload(uploadPath: string): string {
   return buildCommandLine('upload', uploadPath);

@@ -15,6 +15,13 @@ export function parseSessionId(result: ShellResult): number {
   return Number(sessionId);
 }
 
+/** Returns null when the output of `pm list packages` has no version code for `packageName`. */
+export function parseVersionCode(listOutput: string, packageName: string): number | null {
+  const prefix = `package:${packageName} versionCode:`;
+  const line = listOutput.split('\n').find((candidate) => candidate.startsWith(prefix));
+  return line === undefined ? null : parseInt(line.slice(prefix.length), 10);
+}
+
 /**
  * Reads the fourth column of `df`: kibibytes from toybox, and a size such as `9.4G` from the toolbox
  * of Android 5 and 6. Returns null for any other output.

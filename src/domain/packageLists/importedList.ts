@@ -6,7 +6,8 @@ import { parsePlainList } from './plainList';
 
 export const MAX_LIST_SIZE_BYTES = 5 * 1024 * 1024;
 
-const ZERO_WIDTH_PATTERN = /[\u200b-\u200f\u2060\ufeff]/g;
+/** Zero-width characters, the byte order mark and a terminal's colour codes. */
+const INVISIBLE_PATTERN = /[\u200b-\u200f\u2060\ufeff]|\x1b\[[\d;]*m/g;
 const BLOCK_COMMENT_PATTERN = /(?:^|\n)[ \t]*(?:<!--|\/\*|<#)[\s\S]*?(?:-->|\*\/|#>|$)/g;
 
 /** Removes block comments, and joins a line that ends in a backslash with the next one. */
@@ -28,7 +29,7 @@ function parseLines(lines: string[]): string[] {
  */
 export function parseImportedPackageNames(text: string): string[] {
   if (text.length > MAX_LIST_SIZE_BYTES) throw new OperationError('listTooLarge');
-  const visibleText = text.replace(ZERO_WIDTH_PATTERN, '');
+  const visibleText = text.replace(INVISIBLE_PATTERN, '');
   if (visibleText.trim() === '') throw new OperationError('listEmpty');
   const packageNames = parseJsonList(visibleText) ?? parseLines(splitLines(visibleText));
   if (packageNames.length === 0) throw new OperationError('listNotFound');

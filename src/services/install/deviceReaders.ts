@@ -1,5 +1,6 @@
 import { READ_DISPLAY_COMMAND } from '@/domain/commands/displayCommands';
 import {
+  buildListVersionCodesCommand,
   READ_FREE_SPACE_COMMAND,
   READ_LOCALES_COMMAND,
   READ_PROPERTIES_COMMAND,
@@ -11,12 +12,12 @@ import {
   listLanguages,
   type DeviceConfiguration,
 } from '@/domain/install/deviceConfiguration';
-import { parseFreeSpaceBytes } from '@/domain/install/installOutput';
+import { parseFreeSpaceBytes, parseVersionCode } from '@/domain/install/installOutput';
 import { parseGetprop } from '@/domain/otg/getprop';
 import type { AppEntry } from '@/domain/packages/appEntry';
 import type { DeviceShell } from '@/ports/deviceShell';
-import type { PackageCatalog } from '@/ports/packageCatalog';
 import { readCommandOutput } from '@/services/commands/readCommandOutput';
+import type { TargetDevice } from '@/services/targetDevice';
 
 /** For a value that an install can do without. Resolves null when the command fails. */
 async function readOptionalOutput(shell: DeviceShell, command: string): Promise<string | null> {
@@ -39,10 +40,14 @@ export async function readFreeSpaceBytes(shell: DeviceShell): Promise<number | n
   return parseFreeSpaceBytes((await readOptionalOutput(shell, READ_FREE_SPACE_COMMAND)) ?? '');
 }
 
+/** The catalog of a second phone has no versions, so its shell is asked for the version code. */
 export async function readInstalledApp(
-  catalog: PackageCatalog,
+  { catalog, shell }: TargetDevice,
   packageName: string,
 ): Promise<AppEntry | null> {
   const app = await catalog.getPackage(packageName);
-  return app?.installedForUser ? app : null;
+  if (!app?.installedForUser) return null;
+  if (app.versionCode !== null) return app;
+  const output = await readOptionalOutput(shell, buildListVersionCodesCommand(shell.userId));
+  return { ...app, versionCode: parseVersionCode(output ?? '', packageName) };
 }

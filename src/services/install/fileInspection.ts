@@ -106,7 +106,7 @@ export async function inspectFile(
     file,
     app,
     archive,
-    installedApp: await readInstalledApp(device.catalog, app.package),
+    installedApp: await readInstalledApp(device, app.package),
     uploadPath: getUploadPath(ports.randomSource.generateUuid().slice(0, UPLOAD_TOKEN_LENGTH)),
   };
 }

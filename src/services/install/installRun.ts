@@ -73,7 +73,7 @@ async function commitInstall(run: InstallRun, command: string): Promise<void> {
   run.onProgress?.({ phase: 'installing' });
 
   async function isVersionInstalled(): Promise<boolean> {
-    const app = await readInstalledApp(device.catalog, packageName);
+    const app = await readInstalledApp(device, packageName);
     return app !== null && (app.versionCode ?? versionCode) === versionCode;
   }
 
