@@ -12,9 +12,9 @@ import type { InstallPlan, InstallRequest } from '@/services/install/installPlan
 import type { InstallProgress } from '@/services/install/installRun';
 import { isThisPhone, type TargetDevice } from '@/services/targetDevice';
 
+import { useAreAppActionsLocked } from './useApps';
 import { useFeedback } from './useFeedback';
 import { useOperation } from './useOperation';
-import { useIsElevated } from './usePrivileges';
 
 export type InstallStep =
   | { phase: 'inspecting'; file: LocalFile }
@@ -53,7 +53,7 @@ export function useInstallFlow(device: TargetDevice): InstallFlow {
   const { installService } = useServices();
   const { showSnackbar } = useFeedback();
   const isFailureShown = useStore(useFeedbackStore(), ({ failure }) => failure !== null);
-  const isLocked = !useIsElevated() && isThisPhone(device.shell);
+  const isLocked = useAreAppActionsLocked(device);
   const [step, setStep] = useState<InstallStep | null>(null);
   const [pickedFile, setPickedFile] = useState<LocalFile | null>(null);
   const abortController = useRef<AbortController | null>(null);

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { SheetRows } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { isTargetSdkBlocked, supportsTargetSdkBypass } from '@/domain/install/installOptions';
 import { getDeviceTextOptions } from '@/hooks/useInstallFlow';
 import {
@@ -13,6 +15,7 @@ import {
   type InstallRequest,
 } from '@/services/install/installPlan';
 import type { TargetDevice } from '@/services/targetDevice';
+import { spacing } from '@/theme/spacing';
 
 import { InstallDetails } from './InstallDetails';
 
@@ -50,12 +53,22 @@ export function InstallConfirmSheet(props: InstallConfirmSheetProps): ReactEleme
       <SheetRows>
         <SwitchRow
           title={t('install.bypass')}
-          subtitle={t(canBypass ? 'install.bypassDescription' : 'install.bypassNotNeeded')}
+          subtitle={canBypass ? t('install.bypassDescription') : undefined}
           isOn={bypassesTargetSdkBlock}
           disabled={!canBypass}
           onChange={setBypassesTargetSdkBlock}
         />
       </SheetRows>
+      {!canBypass && (
+        <Text variant="caption" color="textSecondary" style={styles.disabledReason}>
+          {t('install.bypassNotNeeded')}
+        </Text>
+      )}
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Outside the row, because a disabled row fades its subtitle below a readable contrast.
+  disabledReason: { marginTop: -spacing.xl },
+});

@@ -8,6 +8,11 @@ export function hasReportedSuccess(result: ShellResult): boolean {
   return /^(?:Success|Completed with warning)/m.test(joinOutputStreams(result));
 }
 
+/** Android closes an install session with its verdict, also with a refusal. */
+export function hasReportedVerdict(result: ShellResult): boolean {
+  return hasReportedSuccess(result) || /^Failure/m.test(joinOutputStreams(result));
+}
+
 export function parseSessionId(result: ShellResult): number {
   const output = joinOutputStreams(result);
   const sessionId = /created install session \[(\d+)\]/.exec(output)?.[1];

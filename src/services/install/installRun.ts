@@ -8,7 +8,11 @@ import { classifyFailure } from '@/domain/failures/failureReason';
 import { OperationError } from '@/domain/failures/operationError';
 import type { ArchiveEntry } from '@/domain/install/apkInfo';
 import { sumEntrySizes } from '@/domain/install/archiveLayout';
-import { hasReportedSuccess, parseSessionId } from '@/domain/install/installOutput';
+import {
+  hasReportedSuccess,
+  hasReportedVerdict,
+  parseSessionId,
+} from '@/domain/install/installOutput';
 import type { LocalFile } from '@/ports/fileAccess';
 import type { CoreServices } from '@/services/coreServices';
 import type { TargetDevice } from '@/services/targetDevice';
@@ -83,8 +87,7 @@ async function commitInstall(run: InstallRun, command: string): Promise<void> {
       if (result.termination === 'disconnected') {
         return plan.installedApp?.versionCode !== versionCode && isVersionInstalled();
       }
-      // Android closes a session with its verdict.
-      if (/^(?:Success|Completed|Failure)/m.test(result.stdout)) run.onSessionChange(undefined);
+      if (hasReportedVerdict(result)) run.onSessionChange(undefined);
       return (await verifyOutput(result)) && isVersionInstalled();
     },
   });
