@@ -4,6 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { SAMPLE_APKS } from '../../dev/samples/sampleApks';
 import { SAMPLE_ARCHIVES } from '../../dev/samples/sampleArchives';
 import { listLeftovers } from '../support/installSupport';
+import { connectTarget, createOtgContext } from '../support/otgContext';
 import { advanceTime, pressBackButton, pressControl, renderApp } from '../support/renderApp';
 import { createTestContext, listHistory } from '../support/testContext';
 
@@ -103,6 +104,20 @@ describe('Install APK', () => {
     await pressBackButton();
 
     expect(listLeftovers(context)).toEqual([]);
+  });
+
+  test('names a second phone in the confirmation and in the result', async () => {
+    jest.useFakeTimers();
+    const context = createOtgContext();
+    await connectTarget(context, 'pixel');
+    context.files.picker.presetAnswer(SAMPLE_APKS.update);
+    await renderApp('/otg/SIMPIXEL7PRO001/apps', context);
+    await pressControl('Install APK');
+    expect(await screen.findByText('Install Pocket Notes on Pixel 7 Pro?')).toBeOnTheScreen();
+
+    await pressControl('Install');
+
+    expect(await screen.findByText('Pocket Notes installed on Pixel 7 Pro')).toBeOnTheScreen();
   });
 
   test('Cancel stops the upload and deletes both copies', async () => {
