@@ -13,7 +13,8 @@ const BLOCK_COMMENT_PATTERN = /(?:^|\n)[ \t]*(?:<!--|\/\*|<#)[\s\S]*?(?:-->|\*\/
 /** Removes block comments, and joins a line that ends in a backslash with the next one. */
 function splitLines(text: string): string[] {
   return text
-    .replace(/\r\n?/g, '\n')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
     .replace(BLOCK_COMMENT_PATTERN, '\n')
     .replaceAll(' \\\n', ' ')
     .split('\n');
