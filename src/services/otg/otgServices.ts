@@ -1,6 +1,8 @@
+import { createConsoleService, type ConsoleService } from '@/services/console/consoleService';
 import type { CoreServices } from '@/services/coreServices';
 import { createAdbKeyStore } from '@/stores/adbKeyStore';
 import { createKnownDeviceStore } from '@/stores/knownDeviceStore';
+import { createRecentCommandStore } from '@/stores/recentCommandStore';
 
 import { createAdbKeyService } from './adbKeyService';
 import { createAdbService, type AdbService } from './adbService';
@@ -12,6 +14,8 @@ export interface OtgServices {
   otgDeviceService: OtgDeviceService;
   adbService: AdbService;
   fastbootService: FastbootService;
+  /** Also serves the console of this phone. */
+  consoleService: ConsoleService;
 }
 
 export function createOtgServices({ ports, storage, executor }: CoreServices): OtgServices {
@@ -26,5 +30,6 @@ export function createOtgServices({ ports, storage, executor }: CoreServices): O
     otgDeviceService,
     adbService: createAdbService(otgDeviceService, executor, ports.fileAccess),
     fastbootService: createFastbootService(otgDeviceService, executor),
+    consoleService: createConsoleService(executor, createRecentCommandStore(storage)),
   };
 }

@@ -116,7 +116,7 @@ export const otg = {
     inFastbootd: 'Running in fastbootd (userspace fastboot)',
     product: 'Product',
     slot: 'Current slot',
-    noSlots: 'No A/B slots',
+    noSlot: 'Not reported',
     reboot: 'Reboot',
     rebootBootloader: 'Reboot bootloader',
     startWizard: 'Start Wizard',
