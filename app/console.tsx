@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConsoleScreen } from '@/components/console/ConsoleScreen';
 import { CopyOutputButton } from '@/components/console/CopyOutputButton';
-import { ShellConsole } from '@/components/console/ShellConsole';
 import { LockedNotice } from '@/components/ui/LockedNotice';
-import { Screen } from '@/components/ui/Screen';
 import { usePrivileges } from '@/hooks/usePrivileges';
 import { useServices } from '@/providers/ServicesProvider';
 
@@ -15,17 +14,14 @@ export default function LocalConsoleScreen(): ReactElement {
   const { channel } = usePrivileges();
   const isLocked = channel === 'none';
   return (
-    <Screen
+    <ConsoleScreen
       title={t('shellConsole.title')}
       subtitle={isLocked ? t('common.thisPhone') : t(`shellConsole.channels.${channel}`)}
       actions={<CopyOutputButton device={thisPhone} />}
-    >
-      <ShellConsole
-        device={thisPhone}
-        isAvailable={!isLocked}
-        notice={isLocked && <LockedNotice message={t('shellConsole.locked')} />}
-        onReboot={() => router.navigate('/boot')}
-      />
-    </Screen>
+      device={thisPhone}
+      isAvailable={!isLocked}
+      notice={isLocked && <LockedNotice message={t('shellConsole.locked')} />}
+      onReboot={() => router.navigate('/boot')}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { OtgDeviceList } from '@/components/otg/OtgDeviceList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { WizardResumeNotice } from '@/components/wizard/WizardResumeNotice';
 import { useRefresh } from '@/hooks/useRefresh';
 
 export default function OtgDevicesScreen(): ReactElement {
@@ -25,6 +26,7 @@ export default function OtgDevicesScreen(): ReactElement {
       }
     >
       <ScrollBody isRefreshable>
+        <WizardResumeNotice />
         <OtgDeviceList />
       </ScrollBody>
     </Screen>

@@ -34,6 +34,8 @@ export function CommandInputBar({ session, isAvailable }: CommandInputBarProps):
   const recentCommands = useDisclosure();
   const [error, setError] = useState<CommandInputError | null>(null);
   const isButtonDisabled = !isRunning && !isAvailable;
+  // A quick button can start a command while the error is shown.
+  if (isRunning && error) setError(null);
 
   function changeDraft(text: string): void {
     setError(null);

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill, PillRow } from '@/components/ui/Pills';
 import { QUICK_COMMANDS } from '@/domain/console/quickCommands';
 import { useHasOutput, useIsCommandRunning } from '@/hooks/useConsole';
 import type { ConsoleSession } from '@/services/console/consoleSession';
-import { spacing } from '@/theme/spacing';
 
 const QUICK_COMMAND_NAMES = ['getprop', 'model', 'battery'] as const;
 
@@ -26,31 +24,22 @@ export function QuickCommandBar({
   const isDisabled = useIsCommandRunning(session) || !isAvailable;
   const hasOutput = useHasOutput(session);
   return (
-    <View style={styles.bar}>
-      <View style={styles.pills}>
-        <PillRow>
-          {QUICK_COMMAND_NAMES.map((name) => (
-            <Pill
-              key={name}
-              label={t(`shellConsole.quick.${name}`)}
-              disabled={isDisabled}
-              onPress={() => session.runCommand(QUICK_COMMANDS[name])}
-            />
-          ))}
-          <Pill label={t('shellConsole.quick.reboot')} disabled={isDisabled} onPress={onReboot} />
-        </PillRow>
-      </View>
+    <PillRow>
+      {QUICK_COMMAND_NAMES.map((name) => (
+        <Pill
+          key={name}
+          label={t(`shellConsole.quick.${name}`)}
+          disabled={isDisabled}
+          onPress={() => session.runCommand(QUICK_COMMANDS[name])}
+        />
+      ))}
+      <Pill label={t('shellConsole.quick.reboot')} disabled={isDisabled} onPress={onReboot} />
       <IconButton
         icon="broom"
         label={t('shellConsole.clearOutput')}
         disabled={!hasOutput}
         onPress={session.clearScrollback}
       />
-    </View>
+    </PillRow>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
-  pills: { flex: 1 },
-});

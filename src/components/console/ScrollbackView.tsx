@@ -17,7 +17,7 @@ import { ConsoleLineText } from './ConsoleLineText';
 import { RunningIndicator } from './RunningIndicator';
 
 /** Within this distance of the end, in dp, the view follows new output. */
-const FOLLOW_DISTANCE = 48;
+const FOLLOW_DISTANCE = 4;
 
 interface ScrollbackViewProps {
   session: ConsoleSession;
@@ -40,6 +40,12 @@ export function ScrollbackView({ session, deviceName }: ScrollbackViewProps): Re
 
   function scrollToEnd(): void {
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function handleResize(): void {
+    // A resize can lower the offset, which must not count as scrolling up.
+    previousOffset.current = 0;
+    if (!snapshot) scrollToEnd();
   }
 
   function showLatestOutput(): void {
@@ -66,7 +72,7 @@ export function ScrollbackView({ session, deviceName }: ScrollbackViewProps): Re
   );
 
   return (
-    <View style={[styles.frame, { backgroundColor }]} onLayout={snapshot ? undefined : scrollToEnd}>
+    <View style={[styles.frame, { backgroundColor }]} onLayout={handleResize}>
       <FlashList
         ref={listRef}
         role="region"
@@ -88,7 +94,7 @@ export function ScrollbackView({ session, deviceName }: ScrollbackViewProps): Re
           </Text>
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        onContentSizeChange={() => snapshot ?? scrollToEnd()}
+        onContentSizeChange={handleResize}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConsoleScreen } from '@/components/console/ConsoleScreen';
 import { CopyOutputButton } from '@/components/console/CopyOutputButton';
-import { ShellConsole } from '@/components/console/ShellConsole';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -11,7 +11,7 @@ import { useOtgConnection } from '@/hooks/useOtgDevices';
 import { useAdbReboot } from '@/hooks/useOtgReboot';
 import { useServices } from '@/providers/ServicesProvider';
 
-import { HeaderAuthBadge } from './AuthStateBadge';
+import { AuthStateBadge } from './AuthStateBadge';
 import { describeUsbIdentity } from './deviceAppearance';
 import { NoHostState } from './NoHostState';
 import { OtgRebootSheet } from './OtgRebootSheet';
@@ -40,19 +40,18 @@ export function OtgConsoleScreen({ serial }: { serial: string }): ReactElement {
   // A custom recovery has a shell, and every recovery accepts a reboot.
   const isConnected = problem === null || problem.kind === 'outsideAndroid';
   return (
-    <Screen
-      title={device?.model ?? t('shellConsole.title')}
-      subtitle={device && describeUsbIdentity(device, t)}
-      subtitleVariant="mono"
-      actions={
-        <>
-          {device && <HeaderAuthBadge device={device} />}
-          <CopyOutputButton device={targetDevice} />
-          <OtgToolsMenu serial={serial} deviceName={targetDevice.name} />
-        </>
-      }
-    >
-      <ShellConsole
+    <>
+      <ConsoleScreen
+        title={device?.model ?? t('shellConsole.title')}
+        subtitle={device && describeUsbIdentity(device, t)}
+        subtitleVariant="mono"
+        badge={device && <AuthStateBadge device={device} />}
+        actions={
+          <>
+            <CopyOutputButton device={targetDevice} />
+            <OtgToolsMenu serial={serial} deviceName={targetDevice.name} />
+          </>
+        }
         device={targetDevice}
         isAvailable={isConnected && !reboot.isPending}
         notice={problem && <Notice {...describeProblem(problem)} />}
@@ -65,6 +64,6 @@ export function OtgConsoleScreen({ serial }: { serial: string }): ReactElement {
           onClose={rebootSheet.close}
         />
       )}
-    </Screen>
+    </>
   );
 }

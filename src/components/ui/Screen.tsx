@@ -11,6 +11,8 @@ import { ScreenSnackbar } from './ScreenSnackbar';
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays below the content, above the keyboard. */
   footer?: ReactNode;
+  /** As `footer`, edge to edge and without a divider. */
+  bottomBar?: ReactNode;
   /** Floats at the lower right, above the snackbar. */
   floatingAction?: ReactNode;
   /** A `ScrollBody` or a virtualized list. */
@@ -19,6 +21,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({
   footer,
+  bottomBar,
   floatingAction,
   children,
   ...headerProps
@@ -43,6 +46,7 @@ export function Screen({
             <ScreenSnackbar />
           </View>
         </View>
+        {bottomBar}
         {!!footer && (
           <View style={[styles.footer, { borderColor: palette.divider }]}>{footer}</View>
         )}

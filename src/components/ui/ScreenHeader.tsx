@@ -18,6 +18,8 @@ export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
   subtitleVariant?: TextVariant;
+  /** Shown beside the title, or below it when both do not fit. */
+  badge?: ReactNode;
   actions?: ReactNode;
 }
 
@@ -28,7 +30,7 @@ export function navigateBack(): void {
 }
 
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
-  const { variant = 'stack', title, subtitle, subtitleVariant = 'caption', actions } = props;
+  const { variant = 'stack', title, subtitle, subtitleVariant = 'caption', badge, actions } = props;
   const { t } = useTranslation();
   const isTab = variant === 'tab';
   return (
@@ -41,27 +43,30 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
           onPress={navigateBack}
         />
       )}
-      <View style={styles.heading}>
-        {!!title && (
-          <Text
-            variant={isTab ? 'largeTitle' : 'title'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        )}
-        {!!subtitle && (
-          <Text
-            variant={subtitleVariant}
-            color="textSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        )}
+      <View style={styles.headingLine}>
+        <View style={styles.heading}>
+          {!!title && (
+            <Text
+              variant={isTab ? 'largeTitle' : 'title'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {title}
+            </Text>
+          )}
+          {!!subtitle && (
+            <Text
+              variant={subtitleVariant}
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {badge}
       </View>
       <View style={styles.actions}>{actions}</View>
     </View>
@@ -83,6 +88,13 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingTop: spacing.lg,
   },
-  heading: { flex: 1, gap: 2 },
+  headingLine: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  heading: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -21,7 +21,7 @@ export const shellConsole = {
   clearOutput: 'Clear output',
   showLatest: 'Latest output',
   output: 'Console output',
-  emptyOutput: 'Commands run on {{name}} exactly as typed, and stop after 30 seconds.',
+  emptyOutput: 'Commands run on {{name}} and stop after 30 seconds.',
   truncated: 'Earlier output was dropped',
   running: 'Running…',
   terminations: {
