@@ -1,6 +1,11 @@
 import { generateKeyPairSync } from 'node:crypto';
 
-import { createRsaKey, type RsaKey } from '@/protocols/adb/rsa/rsaKey';
+import {
+  createRsaKey,
+  deserializeRsaKey,
+  serializeRsaKey,
+  type RsaKey,
+} from '@/protocols/adb/rsa/rsaKey';
 
 function decodeJwkInteger(base64Url = ''): bigint {
   return BigInt(`0x${Buffer.from(base64Url, 'base64url').toString('hex')}`);
@@ -10,5 +15,7 @@ function decodeJwkInteger(base64Url = ''): bigint {
 export function createTestKey(): RsaKey {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const { p, q } = privateKey.export({ format: 'jwk' });
-  return createRsaKey(decodeJwkInteger(p), decodeJwkInteger(q));
+  const key = createRsaKey(decodeJwkInteger(p), decodeJwkInteger(q));
+  // A stored key has the top two bits of each prime set, which node:crypto does not guarantee.
+  return deserializeRsaKey(serializeRsaKey(key)) ?? createTestKey();
 }
