@@ -5,7 +5,7 @@ const FILE_OR_HOST_PATTERN =
   /^www\.|\.(?:txt|csv|json|md|sh|bat|cmd|ps1|py|apk[sm]?|xapk|zip|exe|log|html|com|org|net|io)$/i;
 
 /** Framework packages. Any other word without a dot may be a title. */
-const DOTLESS_PACKAGE_NAMES = ['android', 'androidhwext', 'oplus'];
+export const DOTLESS_PACKAGE_NAMES = ['android', 'androidhwext', 'oplus'];
 
 /** For a position that can hold nothing else, such as a JSON field. */
 export function isValidPackageName(text: string): boolean {

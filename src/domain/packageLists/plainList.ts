@@ -1,6 +1,15 @@
 import { isCommandLine, parseCommandLine } from './commandList';
-import { isUnambiguousPackageName, isValidPackageName } from './packageNames';
+import {
+  DOTLESS_PACKAGE_NAMES,
+  isUnambiguousPackageName,
+  isValidPackageName,
+} from './packageNames';
 
+/** A dotted name, a command or a dotless name. Testing this first refuses long prose quickly. */
+const CANDIDATE_LINE_PATTERN = new RegExp(
+  `\\.[a-z]|package|pm|adb|${DOTLESS_PACKAGE_NAMES.join('|')}`,
+  'i',
+);
 /** A quotation mark of Markdown or e-mail, a bullet or a number, and a checkbox. */
 const LIST_MARKER_PATTERN = /^(?:>[> ]*)?(?:[-*+•·▪◦–—]\s*|\(?\d+[.):]?\s*)?(?:\[[ xX]\]\s*)?/;
 /** `$`, `shiba:/ $`, `user@host:~$` and `C:\platform-tools>`. */
@@ -36,7 +45,6 @@ function parseNames(line: string): string[] {
 
 function parseLine(rawLine: string): string[] {
   const trimmedLine = rawLine.trim();
-  if (trimmedLine === '') return [];
   if (isUnambiguousPackageName(trimmedLine)) return [trimmedLine];
 
   const content = trimmedLine.replace(LIST_MARKER_PATTERN, '').replace(PROMPT_PATTERN, '');
@@ -51,5 +59,5 @@ function parseLine(rawLine: string): string[] {
 
 /** Reads names, `pm list packages` output and commands. Every other line is skipped. */
 export function parsePlainList(lines: string[]): string[] {
-  return lines.flatMap(parseLine);
+  return lines.filter((line) => CANDIDATE_LINE_PATTERN.test(line)).flatMap(parseLine);
 }
