@@ -32,10 +32,13 @@ export const AppRow = memo(function AppRow(props: AppRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const hasLabel = app.label !== app.package;
-  const selectedStyle = { backgroundColor: getTint(palette.accent, SELECTED_TINT_OPACITY) };
+  // On the page background, the tint would take the badges below a contrast of 4.5.
+  const selectedStyle = { backgroundColor: palette.card };
+  const tintStyle = { backgroundColor: getTint(palette.accent, SELECTED_TINT_OPACITY) };
   const toggleApp = (): void => onToggle(app.package);
   return (
     <View style={[styles.row, { borderColor: palette.divider }, isSelected && selectedStyle]}>
+      {isSelected && <View style={[StyleSheet.absoluteFill, tintStyle]} />}
       <Row
         leading={<AppIcon device={device} app={app} />}
         title={app.label}
