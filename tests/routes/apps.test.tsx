@@ -214,6 +214,16 @@ describe('batches', () => {
     ]);
   });
 
+  test('field case 1: removing every system app gets a boot warning', async () => {
+    await renderApp('/apps');
+    await pressControl('System', 'radio');
+    await pressControl('Select all shown');
+
+    await pressControl(/^Disable \d+$/);
+
+    expect(screen.getByText(/can stop it from starting/)).toBeOnTheScreen();
+  });
+
   test('field case 13: the rest of a batch is resumed after Shizuku starts again', async () => {
     const { phone, access } = await renderApp('/apps');
     phone.scriptReply(WEATHER, 'hang');

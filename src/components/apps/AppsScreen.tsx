@@ -112,7 +112,7 @@ export function AppsScreen({ device }: { device: TargetDevice }): ReactElement {
         />
       ) : (
         <ScrollBody isRefreshable>
-          <QueryContent query={query} skeletonRowCount={8} />
+          <QueryContent query={query} skeletonRowCount={5} />
         </ScrollBody>
       )}
     </Screen>

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { buildPackageCommand } from '@/domain/commands/packageCommands';
-import { planBatch } from '@/domain/packages/batch';
+import { isBulkSystemRemoval, planBatch } from '@/domain/packages/batch';
 import type { ManagedApp } from '@/domain/packages/managedApp';
 import { isRestoreSupported, type PackageAction } from '@/domain/packages/packageState';
 import { useAreAppActionsLocked, useDeviceCaption } from '@/hooks/useApps';
@@ -69,6 +69,7 @@ export function BatchConfirmSheet(props: BatchConfirmSheetProps): ReactElement {
         firstApp ? t(`apps.batch.titles.${action}`, { count }) : t('apps.batch.nothingToChange')
       }
       subtitle={[deviceCaption, leftOutText].filter(Boolean).join(' · ')}
+      warning={isBulkSystemRemoval(action, includedApps) ? t('apps.batch.bulkWarning') : undefined}
       command={firstApp && buildPackageCommand(action, firstApp.package, device.shell.userId)}
       confirmLabel={t(`apps.actions.${action}`)}
       isDestructive={action === 'uninstall' || acknowledgedApps.length > 0}

@@ -11,6 +11,8 @@ import {
   type PackageAction,
 } from './packageState';
 
+const BULK_SYSTEM_APP_COUNT = 40;
+
 const batchItemSchema = z.object({
   package: z.string(),
   label: z.string(),
@@ -65,6 +67,13 @@ export function planBatch(
     else plan.ordinary.push(app);
   }
   return plan;
+}
+
+/** True for a removal of so many system apps that it may include an unlisted critical one. */
+export function isBulkSystemRemoval(action: PackageAction, apps: ManagedApp[]): boolean {
+  return (
+    isRemovalAction(action) && apps.filter((app) => app.isSystem).length >= BULK_SYSTEM_APP_COUNT
+  );
 }
 
 export function listItemsByStatus({ items }: Batch, status: BatchItem['status']): BatchItem[] {

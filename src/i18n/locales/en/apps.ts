@@ -50,7 +50,7 @@ export const apps = {
     appInfoHint: 'Permissions, storage and notifications',
     removedHint: 'Restore brings this app back without its old data.',
     notFound: 'Not installed',
-    notFoundHint: '{{name}} is not on this phone. Its store or an APK can install it again.',
+    notFoundHint: '{{name}} is not on the phone. Its store or an APK can install it again.',
   },
   change: {
     titles: { disable: 'Disable {{name}}?', uninstall: 'Uninstall {{name}}?' },
@@ -108,6 +108,8 @@ export const apps = {
       'App data is deleted. Restore is not available on this Android version, so you cannot undo this.',
     leftOut_one: '{{count}} left out',
     leftOut_other: '{{count}} left out',
+    bulkWarning:
+      'Sysdeck cannot know every app that the phone needs. Removing this many system apps can stop it from starting.',
     nothingChanged: 'No apps changed',
     nothingToChange: 'No apps to change',
     action: 'Action',
