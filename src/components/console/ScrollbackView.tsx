@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -60,6 +67,11 @@ export function ScrollbackView({ session, deviceName }: ScrollbackViewProps): Re
     else if (contentOffset.y < previousOffset.current) setSnapshot(scrollback);
     previousOffset.current = contentOffset.y;
   }
+
+  // A notice that disappears and returns within one frame lowers the offset without a resize event.
+  useLayoutEffect(() => {
+    if (!snapshot) scrollToEnd();
+  });
 
   const handleCommandOrClear = useEffectEvent(showLatestOutput);
   useEffect(
