@@ -227,9 +227,11 @@ describe('an app that a system update brought back', () => {
   }
 
   test('is listed as returned', async () => {
-    const { listReturnedRecords } = await createReturnedApp();
+    const { listReturnedApps } = await createReturnedApp();
 
-    expect(await listReturnedRecords()).toMatchObject([{ package: FEED, action: 'uninstalled' }]);
+    expect(await listReturnedApps()).toMatchObject([
+      { app: { package: FEED }, action: 'uninstall' },
+    ]);
   });
 
   test('has one unrestored record after it is removed again', async () => {
@@ -241,10 +243,10 @@ describe('an app that a system update brought back', () => {
   });
 
   test('is no longer listed once its enabled state is accepted', async () => {
-    const { setPackageState, listReturnedRecords } = await createReturnedApp();
+    const { setPackageState, listReturnedApps } = await createReturnedApp();
 
     await setPackageState('enabled', FEED);
 
-    expect(await listReturnedRecords()).toEqual([]);
+    expect(await listReturnedApps()).toEqual([]);
   });
 });

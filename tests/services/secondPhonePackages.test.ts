@@ -85,7 +85,7 @@ test('the records of a second phone do not apply to this phone', async () => {
 
   await thisPhone.setPackageState('enabled', FEED);
 
-  expect(await thisPhone.listReturnedRecords()).toEqual([]);
+  expect(await thisPhone.listReturnedApps()).toEqual([]);
   expect(listDebloatRecords(services)).toMatchObject([
     { deviceSerial: device.shell.deviceSerial, restored: false },
   ]);

@@ -11,7 +11,7 @@ export function bindDevice(services: Services, device: TargetDevice = services.t
   const { packageService, batchService, batchStore } = services;
   return {
     listApps: () => packageService.listApps(device),
-    listReturnedRecords: () => packageService.listReturnedRecords(device),
+    listReturnedApps: async () => (await services.changeService.readChanges(device)).returnedApps,
     getState: async (packageName) => getPackageState(await device.catalog.getPackage(packageName)),
     getBatch: () => batchStore.findBatch(device.shell.deviceSerial),
     changePackage: (action: PackageAction, packageName, isCriticalAcknowledged = false) =>

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { DayGroupedList } from '@/components/ui/DayGroupedList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GroupedList } from '@/components/ui/GroupedList';
 import { LockedNotice } from '@/components/ui/LockedNotice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -17,13 +16,14 @@ import {
   useDeviceCaption,
 } from '@/hooks/useApps';
 import { useRecordRestore } from '@/hooks/usePackageChange';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { TargetDevice } from '@/services/targetDevice';
-import { spacing } from '@/theme/spacing';
 
 import { DebloatRecordRow } from './DebloatRecordRow';
 
 export function DebloatHistoryScreen({ device }: { device: TargetDevice }): ReactElement {
   const { t } = useTranslation();
+  const { formatDay } = useFormatters();
   const query = useApps(device);
   const records = useDebloatRecords(device);
   const restore = useRecordRestore(device);
@@ -31,15 +31,14 @@ export function DebloatHistoryScreen({ device }: { device: TargetDevice }): Reac
   const appsByPackage = useMemo(() => indexAppsByPackage(query.data ?? []), [query.data]);
   return (
     <Screen title={t('apps.history.title')} subtitle={useDeviceCaption(device)}>
-      {isLocked && records.length > 0 && (
-        <View style={styles.notice}>
-          <LockedNotice message={t('apps.locked')} />
-        </View>
-      )}
       {query.isSuccess ? (
-        <DayGroupedList
+        <GroupedList
           items={records}
-          getTimestamp={(record) => record.at}
+          getGroupTitle={(record) => formatDay(record.at)}
+          header={
+            isLocked && records.length > 0 ? <LockedNotice message={t('apps.locked')} /> : undefined
+          }
+          isRefreshable
           renderRow={(record) => (
             <DebloatRecordRow
               device={device}
@@ -65,7 +64,3 @@ export function DebloatHistoryScreen({ device }: { device: TargetDevice }): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});

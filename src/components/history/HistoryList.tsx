@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayGroupedList } from '@/components/ui/DayGroupedList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GroupedList } from '@/components/ui/GroupedList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { EMPTY_HISTORY_FILTER } from '@/domain/history/historyFilter';
 import { useHistoryRecords } from '@/hooks/useHistory';
+import { useFormatters } from '@/providers/LanguageProvider';
 
 import { HistoryFilterBar } from './HistoryFilterBar';
 import { HistoryRow } from './HistoryRow';
@@ -15,6 +16,7 @@ const PAGE_SIZE = 100;
 
 export function HistoryList(): ReactElement {
   const { t } = useTranslation();
+  const { formatDay } = useFormatters();
   const [filter, setFilter] = useState(EMPTY_HISTORY_FILTER);
   const [maxRecordCount, setMaxRecordCount] = useState(PAGE_SIZE);
   const query = useHistoryRecords(filter, maxRecordCount);
@@ -22,9 +24,9 @@ export function HistoryList(): ReactElement {
     <>
       <HistoryFilterBar filter={filter} onChange={setFilter} />
       {query.isSuccess ? (
-        <DayGroupedList
+        <GroupedList
           items={query.data}
-          getTimestamp={(record) => record.startedAt}
+          getGroupTitle={(record) => formatDay(record.startedAt)}
           renderRow={(record) => <HistoryRow record={record} />}
           onEndReached={() => setMaxRecordCount(query.data.length + PAGE_SIZE)}
           emptyState={

@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/spacing';
 
 import { CardSegment } from './Card';
 import { PullToRefresh } from './PullToRefresh';
 import { Section } from './Section';
+
+const ROWS_PER_SCREEN = 12;
 
 interface GroupedListProps<Item> {
   items: Item[];
@@ -43,7 +44,7 @@ export function GroupedList<Item extends { id: string }>(
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
@@ -52,7 +53,7 @@ export function GroupedList<Item extends { id: string }>(
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       refreshControl={isRefreshable ? <PullToRefresh /> : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={ROWS_PER_SCREEN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -2,7 +2,11 @@ import { parseAdaptiveBattery } from '@/domain/battery/batteryState';
 import { isSameMetrics, predictMetrics, type DisplayState } from '@/domain/display/displayState';
 import { parseSize } from '@/domain/display/wmOutput';
 import { resolveDnsState } from '@/domain/dns/dnsState';
-import type { DebloatRecord } from '@/domain/packages/debloatRecord';
+import {
+  getRemovalAction,
+  isRemovalReversed,
+  type DebloatRecord,
+} from '@/domain/packages/debloatRecord';
 import type { ManagedApp } from '@/domain/packages/managedApp';
 import { parsePackageSnapshotKey } from '@/domain/packages/packageSnapshot';
 import {
@@ -21,7 +25,7 @@ import {
 } from '@/domain/settings/globalSettings';
 import { parseAnimationScale } from '@/domain/speed/animationScale';
 
-import type { DisplayChange, PackageChange, SettingChange } from './change';
+import type { DisplayChange, PackageChange, ReturnedApp, SettingChange } from './change';
 
 /** The `originalValue` of each snapshot of one device, by key. */
 export type OriginalValues = ReadonlyMap<string, string | null>;
@@ -120,4 +124,19 @@ export function findPackageChanges(
     const obstacle = findObstacle(current, apiLevel);
     return [{ kind: 'package', id: key, packageName, label, original, current, obstacle }];
   });
+}
+
+/** One per package, from its newest record. A system update brings back only system apps. */
+export function findReturnedApps(
+  debloatRecords: DebloatRecord[],
+  appsByPackage: ReadonlyMap<string, ManagedApp>,
+): ReturnedApp[] {
+  const returnedApps = new Map<string, ReturnedApp>();
+  for (const record of debloatRecords) {
+    const app = appsByPackage.get(record.package);
+    if (record.restored || !app?.isSystem || returnedApps.has(app.package)) continue;
+    if (isRemovalReversed(record, app.state))
+      returnedApps.set(app.package, { app, action: getRemovalAction(record) });
+  }
+  return [...returnedApps.values()];
 }

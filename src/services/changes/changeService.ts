@@ -9,12 +9,12 @@ import type {
 import {
   findDisplayChanges,
   findPackageChanges,
+  findReturnedApps,
   findSettingChanges,
   type OriginalValues,
 } from '@/domain/changes/findChanges';
 import { DISPLAY_SNAPSHOT_KEYS } from '@/domain/display/displaySnapshot';
 import { DNS_SETTING_KEYS } from '@/domain/dns/dnsState';
-import { getRemovalAction } from '@/domain/packages/debloatRecord';
 import { indexAppsByPackage } from '@/domain/packages/managedApp';
 import { parsePackageSnapshotKey } from '@/domain/packages/packageSnapshot';
 import { ADAPTIVE_BATTERY_KEY, ANIMATION_SCALE_KEYS } from '@/domain/settings/globalSettings';
@@ -81,10 +81,7 @@ export function createChangeService(
     const debloatRecords = debloatStore
       .getState()
       .records.filter((record) => record.deviceSerial === deviceSerial);
-    const returnedApps = (await packageService.listReturnedRecords(device)).flatMap((record) => {
-      const app = appsByPackage.get(record.package);
-      return app ? [{ app, action: getRemovalAction(record) }] : [];
-    });
+    const returnedApps = findReturnedApps(debloatRecords, appsByPackage);
     const changes = findPackageChanges(getOriginalValues(device.shell), {
       appsByPackage,
       debloatRecords,

@@ -3,12 +3,8 @@ import { Mutex } from 'async-mutex';
 import { buildPackageCommand } from '@/domain/commands/packageCommands';
 import { OperationError } from '@/domain/failures/operationError';
 import type { AppEntry } from '@/domain/packages/appEntry';
-import {
-  isRemovalReversed,
-  type DebloatRecord,
-  type PackageIntent,
-} from '@/domain/packages/debloatRecord';
-import { buildAppList, indexAppsByPackage, type ManagedApp } from '@/domain/packages/managedApp';
+import type { PackageIntent } from '@/domain/packages/debloatRecord';
+import { buildAppList, type ManagedApp } from '@/domain/packages/managedApp';
 import {
   getNextAction,
   getPackageState,
@@ -36,8 +32,6 @@ export interface PackageRequest {
 export interface PackageService {
   /** Sorted by label. Also brings the device's records and snapshots up to date. */
   listApps(device: TargetDevice): Promise<ManagedApp[]>;
-  /** The unrestored records whose app is back, as after a system update. One per package. */
-  listReturnedRecords(device: TargetDevice): Promise<DebloatRecord[]>;
   changePackage(
     device: TargetDevice,
     action: PackageAction,
@@ -157,18 +151,6 @@ export function createPackageService(
 
   return {
     listApps,
-    async listReturnedRecords(device) {
-      const appsByPackage = indexAppsByPackage(await listApps(device));
-      const returnedRecords = new Map<string, DebloatRecord>();
-      for (const record of debloatStore.getState().records) {
-        if (record.restored || record.deviceSerial !== device.shell.deviceSerial) continue;
-        const app = appsByPackage.get(record.package);
-        const isReturned = app?.isSystem && isRemovalReversed(record, app.state);
-        if (isReturned && !returnedRecords.has(app.package))
-          returnedRecords.set(app.package, record);
-      }
-      return [...returnedRecords.values()];
-    },
     changePackage: (device, action, request) =>
       getDeviceLock(device).runExclusive(async () => {
         const entry = await readEntry(device, request.packageName);
