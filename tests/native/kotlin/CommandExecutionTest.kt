@@ -24,6 +24,21 @@ class CommandExecutionTest {
     assertEquals(7, execution.runCommand().exitCode)
   }
 
+  fun `keeps the exit code when setsid always forks`() {
+    // The inner setsid leads a session, so it has to fork.
+    val forkingSetsid = "setsid() { command setsid setsid \"\$@\"; }"
+    val execution = createExecution("exit 7", launchShell = { launchLocalShell("$forkingSetsid; $it") })
+
+    assertEquals(7, execution.runCommand().exitCode)
+  }
+
+  fun `keeps the exit code when setsid has no wait option`() {
+    val legacySetsid = "setsid() { [ \"\$1\" != -w ] && command setsid \"\$@\"; }"
+    val execution = createExecution("exit 7", launchShell = { launchLocalShell("$legacySetsid; $it") })
+
+    assertEquals(7, execution.runCommand().exitCode)
+  }
+
   fun `closes stdin of a command without input`() {
     assertEquals(CommandResult(Termination.EXITED, 0, "", "", emptyList()), createExecution("cat").runCommand())
   }
