@@ -1,5 +1,5 @@
 import { connectTarget, createOtgContext, listOtgDevices } from '../support/otgContext';
-import { bindDevice, FEED, listDebloatRecords, WEATHER } from '../support/packageContext';
+import { bindDevice, FEED, listDebloatRecords, USER_APP, WEATHER } from '../support/packageContext';
 
 async function createContext(targetId) {
   const context = createOtgContext();
@@ -105,4 +105,32 @@ test('a batch pauses when the cable is unplugged', async () => {
     status: 'paused',
     items: [{ status: 'done' }, { status: 'pending' }],
   });
+});
+
+test('a removal runs no full package listing', async () => {
+  const { target, listApps, changePackage } = await createContext('pixel');
+  await settlePromise(listApps());
+  const previousCommandCount = target.getPhone().commandLog.length;
+
+  await settlePromise(changePackage('uninstall', USER_APP));
+
+  const commands = target.getPhone().commandLog.slice(previousCommandCount);
+  expect(commands).toContain(`pm uninstall --user 0 ${USER_APP}`);
+  expect(commands.filter((command) => /^pm list .*--user 0$/.test(command))).toEqual([]);
+});
+
+test('an error without an exit code is not read as an uninstalled app', async () => {
+  const { target, getState } = await createContext('android6');
+  target.getPhone().scriptReply('pm list', {
+    exitCode: 1,
+    stderr: 'Error: Could not access the Package Manager.\n',
+  });
+
+  expect(await settlePromise(getState(FEED))).toMatchObject({ reason: 'unexpectedOutput' });
+});
+
+test.each(['pixel', 'android6'])('a prefix of a package name is absent on %s', async (targetId) => {
+  const { getState } = await createContext(targetId);
+
+  expect(await settlePromise(getState(FEED.slice(0, -1)))).toBe('absent');
 });

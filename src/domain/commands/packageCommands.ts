@@ -27,8 +27,20 @@ export function buildPackageCommand(
   return buildCommandLine(...ACTION_VERBS[action], '--user', userId, packageName);
 }
 
-export function buildListPackagesCommand(kind: PackageListKind, userId: number): string {
-  return buildCommandLine('pm', 'list', 'packages', ...LIST_OPTIONS[kind], '--user', userId);
+/** With `nameFilter`, lists only the packages whose name contains it. */
+export function buildListPackagesCommand(
+  kind: PackageListKind,
+  userId: number,
+  nameFilter?: string,
+): string {
+  const options = [...LIST_OPTIONS[kind], '--user', userId];
+  return buildCommandLine(
+    'pm',
+    'list',
+    'packages',
+    ...options,
+    ...(nameFilter ? [nameFilter] : []),
+  );
 }
 
 export function buildResolveLauncherCommand(userId: number): string {

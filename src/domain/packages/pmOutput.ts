@@ -12,3 +12,8 @@ export function parsePackageList(output: string): Map<string, string> {
 export function parseComponentPackage(output: string): string | null {
   return COMPONENT_LINE_PATTERN.exec(output)?.[1] ?? null;
 }
+
+/** Some builds of Android 5 and 6 print these before the output of every `pm` command. */
+export function removeLinkerWarnings(output: string): string {
+  return output.replace(/^WARNING: linker:.*$/gm, '').trim();
+}

@@ -6,7 +6,11 @@ import {
 } from '@/domain/commands/packageCommands';
 import { OperationError } from '@/domain/failures/operationError';
 import type { AppEntry, PackageRole, RolePackage } from '@/domain/packages/appEntry';
-import { parseComponentPackage, parsePackageList } from '@/domain/packages/pmOutput';
+import {
+  parseComponentPackage,
+  parsePackageList,
+  removeLinkerWarnings,
+} from '@/domain/packages/pmOutput';
 import type { DeviceShell } from '@/ports/deviceShell';
 import type { PackageCatalog } from '@/ports/packageCatalog';
 import { readCommandOutput } from '@/services/commands/readCommandOutput';
@@ -28,20 +32,30 @@ const ROLE_NAME_PATTERNS: [PackageRole, RegExp][] = [
 
 /** The packages of a second phone. Its shell reports no labels, versions or icons. */
 export function createShellPackageCatalog(shell: DeviceShell): PackageCatalog {
-  async function readPackageList(kind: PackageListKind): Promise<Map<string, string>> {
-    const command = buildListPackagesCommand(kind, shell.userId);
+  // Only a system update changes these, so a removal reuses those of the last full listing.
+  let systemPackageNames: string[] | undefined;
+
+  async function readPackageList(
+    kind: PackageListKind,
+    nameFilter?: string,
+  ): Promise<Map<string, string>> {
+    const command = buildListPackagesCommand(kind, shell.userId, nameFilter);
     const output = await readCommandOutput(shell, command);
     const apkPaths = parsePackageList(output);
-    // Every kind includes `android`. The legacy shell has no exit code, so empty means failed.
-    if (apkPaths.size === 0) throw new OperationError('unexpectedOutput', { command, output });
+    // The legacy shell has no exit code. A full list has `android`, and a filter that matches
+    // nothing prints nothing, so any other output without a package is an error.
+    const hasNoMatch = nameFilter !== undefined && removeLinkerWarnings(output) === '';
+    if (apkPaths.size === 0 && !hasNoMatch) {
+      throw new OperationError('unexpectedOutput', { command, output });
+    }
     return apkPaths;
   }
 
-  async function listPackages(): Promise<AppEntry[]> {
+  async function readEntries(nameFilter?: string): Promise<AppEntry[]> {
     const [installed, enabled, system] = await Promise.all([
-      readPackageList('installed'),
-      readPackageList('enabled'),
-      readPackageList('system'),
+      readPackageList('installed', nameFilter),
+      readPackageList('enabled', nameFilter),
+      readPackageList('system', nameFilter),
     ]);
     return [...new Set([...installed.keys(), ...system.keys()])].map((packageName) => ({
       package: packageName,
@@ -55,6 +69,12 @@ export function createShellPackageCatalog(shell: DeviceShell): PackageCatalog {
     }));
   }
 
+  async function listPackages(): Promise<AppEntry[]> {
+    const entries = await readEntries();
+    systemPackageNames = entries.filter((entry) => entry.isSystem).map((entry) => entry.package);
+    return entries;
+  }
+
   async function readRolePackage(role: PackageRole, command: string): Promise<RolePackage[]> {
     const packageName = parseComponentPackage(await readCommandOutput(shell, command));
     if (packageName === null || HOME_FALLBACK_PACKAGES.includes(packageName)) return [];
@@ -62,15 +82,15 @@ export function createShellPackageCatalog(shell: DeviceShell): PackageCatalog {
   }
 
   async function getRolePackages(): Promise<RolePackage[]> {
-    const [system, keyboard, launcher] = await Promise.all([
-      readPackageList('system'),
+    const [systemNames, keyboard, launcher] = await Promise.all([
+      systemPackageNames ?? readPackageList('system').then((apkPaths) => [...apkPaths.keys()]),
       readRolePackage('keyboard', GET_KEYBOARD_COMMAND),
       shell.apiLevel >= CMD_MIN_API_LEVEL
         ? readRolePackage('launcher', buildResolveLauncherCommand(shell.userId))
         : [],
     ]);
     const rolesByName = ROLE_NAME_PATTERNS.flatMap(([role, pattern]) =>
-      [...system.keys()]
+      systemNames
         .filter((packageName) => pattern.test(packageName))
         .map((packageName) => ({ package: packageName, role })),
     );
@@ -81,7 +101,7 @@ export function createShellPackageCatalog(shell: DeviceShell): PackageCatalog {
     listPackages,
     getRolePackages,
     getPackage: async (packageName) =>
-      (await listPackages()).find((entry) => entry.package === packageName) ?? null,
+      (await readEntries(packageName)).find((entry) => entry.package === packageName) ?? null,
     getIconUri: async () => null,
   };
 }
