@@ -13,14 +13,15 @@ export type ValidationCode =
   | 'hostnameRequired'
   | 'hostnameTooLong'
   | 'nameRequired'
-  | 'nameTooLong';
+  | 'nameTooLong'
+  | 'presetDuplicate';
 
 export interface IntegerRange {
   min: number;
   max: number;
 }
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 export const optionalNameSchema = z
   .string()

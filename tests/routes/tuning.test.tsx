@@ -162,6 +162,17 @@ describe('Boot', () => {
 });
 
 describe('Speed', () => {
+  test('refuses a preset whose size is already listed', async () => {
+    await renderApp('/speed');
+    await pressControl('Add preset');
+    await typeText('Width', '720');
+    await typeText('Height', '1600');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('This size is already in your list.')).toBeOnTheScreen();
+  });
+
   test('acceptance check 2: animator scale Off is written, snapshotted and recorded', async () => {
     const context = createTestContext({ scenario: 'secure-settings' });
     context.phone.state.settings.animator_duration_scale = '1.5';
@@ -291,6 +302,16 @@ describe('Speed', () => {
 });
 
 describe('DNS', () => {
+  test('Hostname asks for a provider when the stored hostname is invalid', async () => {
+    const context = createTestContext();
+    context.phone.state.settings.private_dns_specifier = 'localhost';
+    await renderApp('/dns', context);
+
+    await pressControl('Hostname', 'radio');
+
+    expect(screen.getByText('Choose a provider')).toBeOnTheScreen();
+  });
+
   test('acceptance check 4: hostname "bad host" shows an inline error and saves nothing', async () => {
     const { services } = await renderApp('/dns');
 

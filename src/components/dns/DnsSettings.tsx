@@ -14,6 +14,7 @@ import {
   type DnsProviderFields,
 } from '@/domain/dns/dnsProvider';
 import type { DnsMode, DnsState } from '@/domain/dns/dnsState';
+import { hostnameSchema } from '@/domain/dns/hostname';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDnsChange, useDnsProviders } from '@/hooks/useDns';
 import { useUserList } from '@/hooks/useUserList';
@@ -39,8 +40,10 @@ export function DnsSettings({ state }: { state: DnsState }): ReactElement {
 
   function selectMode(mode: DnsMode): void {
     if (mode === state.mode) return;
+    // Android stores any text as the hostname.
+    const storedHostname = hostnameSchema.safeParse(state.hostname).data;
     if (mode !== 'hostname') startOperation({ mode });
-    else if (state.hostname) selectHostname(state.hostname);
+    else if (storedHostname) selectHostname(storedHostname);
     else providerChoice.open();
   }
 

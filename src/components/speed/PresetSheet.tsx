@@ -6,20 +6,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { presetFormSchema, type PresetFields } from '@/domain/display/displayPreset';
+import { createPresetFormSchema, type PresetFields } from '@/domain/display/displayPreset';
 import type { DisplaySize } from '@/domain/display/displayState';
 import { spacing } from '@/theme/spacing';
 
 interface PresetSheetProps {
   physicalSize: DisplaySize;
+  listedSizes: DisplaySize[];
   onSave: (fields: PresetFields) => void;
   onClose: () => void;
 }
 
-export function PresetSheet({ physicalSize, onSave, onClose }: PresetSheetProps): ReactElement {
+export function PresetSheet({
+  physicalSize,
+  listedSizes,
+  onSave,
+  onClose,
+}: PresetSheetProps): ReactElement {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(presetFormSchema),
+    resolver: zodResolver(createPresetFormSchema(listedSizes)),
     defaultValues: { name: '', width: '', height: '' },
   });
   const savePreset = handleSubmit((fields) => onSave(fields));

@@ -39,9 +39,8 @@ export function ResolutionSection({
   const sheet = useDisclosure();
   const { physical, current } = display;
   const builtInPresets = deriveBuiltInPresets(physical);
-  const isCurrentSizeListed = [...builtInPresets, ...userPresets.items].some((preset) =>
-    isSameSize(preset, current.size),
-  );
+  const allPresets = [...builtInPresets, ...userPresets.items];
+  const isCurrentSizeListed = allPresets.some((preset) => isSameSize(preset, current.size));
   const currentPreset = {
     id: 'current',
     name: t('speed.currentSize'),
@@ -108,7 +107,12 @@ export function ResolutionSection({
         ))}
       </Card>
       {sheet.isOpen && (
-        <PresetSheet physicalSize={physical.size} onSave={savePreset} onClose={sheet.close} />
+        <PresetSheet
+          physicalSize={physical.size}
+          listedSizes={allPresets}
+          onSave={savePreset}
+          onClose={sheet.close}
+        />
       )}
     </Section>
   );

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 
-import { createIntegerFieldSchema, optionalNameSchema } from '@/domain/validation';
+import {
+  createIntegerFieldSchema,
+  optionalNameSchema,
+  type ValidationCode,
+} from '@/domain/validation';
 
-import type { DisplayMetrics, DisplaySize } from './displayState';
+import { isSameSize, type DisplayMetrics, type DisplaySize } from './displayState';
 
-export const DENSITY_RANGE = { min: 120, max: 640 } as const;
-export const DIMENSION_RANGE = { min: 320, max: 4320 } as const;
+const DENSITY_RANGE = { min: 120, max: 640 } as const;
+const DIMENSION_RANGE = { min: 320, max: 4320 } as const;
 export const NATIVE_PRESET_ID = 'native';
 
 const BUILT_IN_SCALE_FACTORS = [5 / 6, 2 / 3, 1 / 2];
@@ -25,12 +29,20 @@ export type DisplayPreset = z.infer<typeof displayPresetSchema>;
 
 export const densityFieldSchema = createIntegerFieldSchema(DENSITY_RANGE, 'densityRange');
 
-export const presetFormSchema = z.object({
+const presetFieldsSchema = z.object({
   name: optionalNameSchema,
   width: createIntegerFieldSchema(DIMENSION_RANGE, 'dimensionRange'),
   height: createIntegerFieldSchema(DIMENSION_RANGE, 'dimensionRange'),
 });
-export type PresetFields = z.output<typeof presetFormSchema>;
+export type PresetFields = z.output<typeof presetFieldsSchema>;
+
+/** The list selects a preset by its size, so each size may appear once. */
+export function createPresetFormSchema(listedSizes: DisplaySize[]): typeof presetFieldsSchema {
+  return presetFieldsSchema.refine(
+    (size) => !listedSizes.some((listedSize) => isSameSize(listedSize, size)),
+    { path: ['height'], error: 'presetDuplicate' satisfies ValidationCode },
+  );
+}
 
 /** `wm size` leaves the density unchanged. This density keeps the interface at the same scale. */
 export function getProportionalDensity(size: DisplaySize, physical: DisplayMetrics): number {

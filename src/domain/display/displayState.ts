@@ -4,11 +4,10 @@ const displaySizeSchema = z.object({ width: z.int(), height: z.int() });
 export type DisplaySize = z.infer<typeof displaySizeSchema>;
 
 /** Null means that the physical value applies. */
-export const displayOverridesSchema = z.object({
-  size: displaySizeSchema.nullable(),
-  density: z.int().nullable(),
-});
-export type DisplayOverrides = z.infer<typeof displayOverridesSchema>;
+export interface DisplayOverrides {
+  size: DisplaySize | null;
+  density: number | null;
+}
 
 export const displayMetricsSchema = z.object({ size: displaySizeSchema, density: z.int() });
 export type DisplayMetrics = z.infer<typeof displayMetricsSchema>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createIntegerFieldSchema } from '@/domain/validation';
 
-export const HISTORY_LIMIT_RANGE = { min: 50, max: 5000 } as const;
+const HISTORY_LIMIT_RANGE = { min: 50, max: 5000 } as const;
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ACCENT_NAMES = ['blue', 'teal', 'green', 'orange', 'red', 'pink'] as const;
 export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const;

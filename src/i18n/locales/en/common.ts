@@ -31,6 +31,7 @@ export const common = {
   off: 'Off',
   on: 'On',
   openDeveloperOptions: 'Open Developer options',
+  progress: '{{completedCount, number}} of {{totalCount, number}}',
   readFailed: 'Could not read the current state',
   retry: 'Retry',
   retryWithRoot: 'Retry with root',
@@ -78,4 +79,5 @@ export const validation: Record<ValidationCode, string> = {
   hostnameTooLong: 'A hostname can have at most 253 characters.',
   nameRequired: 'Enter a name.',
   nameTooLong: 'A name can have at most 40 characters.',
+  presetDuplicate: 'This size is already in your list.',
 };
