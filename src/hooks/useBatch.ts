@@ -19,9 +19,12 @@ export function useRefreshAfterBatch({ shell }: TargetDevice): void {
   const { deviceSerial } = shell;
   useEffect(
     () =>
-      batchStore.subscribe(() => {
-        const status = batchStore.findBatch(deviceSerial)?.status;
-        if (status === 'paused' || status === 'finished') void queryClient.invalidateQueries();
+      batchStore.subscribe((_state, previousState) => {
+        const wasRunning = previousState.batches.some(
+          (batch) => batch.deviceSerial === deviceSerial && batch.status === 'running',
+        );
+        const isRunning = batchStore.findBatch(deviceSerial)?.status === 'running';
+        if (wasRunning && !isRunning) void queryClient.invalidateQueries();
       }),
     [batchStore, deviceSerial, queryClient],
   );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { batchSchema, type Batch } from '@/domain/packages/batch';
+import { batchSchema, stopBatch, type Batch } from '@/domain/packages/batch';
 
 import { createPersistedStore } from './persistedStore';
 import type { ValidatedStorage } from './validatedStorage';
@@ -31,7 +31,7 @@ export function createBatchStore(storage: ValidatedStorage): BatchStore {
 
   // The process that ran a stored batch has ended.
   for (const batch of store.getState().batches) {
-    if (batch.status === 'running') saveBatch({ ...batch, status: 'paused' });
+    if (batch.status === 'running') saveBatch(stopBatch(batch));
   }
 
   return {

@@ -324,3 +324,33 @@ describe('Debloat history', () => {
     expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
   });
 });
+
+test('a double tap on the confirmation does not cancel the batch', async () => {
+  const { phone } = await renderApp('/apps');
+  phone.scriptReply(FEED, 'hang');
+  await pasteList(`${FEED}\n${WEATHER}`);
+
+  await pressControl('Disable');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
+test('the progress of a batch on a second phone does not make this phone list its apps', async () => {
+  const { ports, services } = await renderApp('/apps');
+  await act(async () =>
+    services.batchStore.saveBatch({ action: 'disable', status: 'finished', items: [] }),
+  );
+  await advanceTime();
+  const listPackages = jest.spyOn(ports.packageCatalog, 'listPackages');
+
+  await act(async () =>
+    services.batchStore.saveBatch({
+      deviceSerial: 'SERIAL1',
+      action: 'disable',
+      status: 'running',
+      items: [],
+    }),
+  );
+
+  expect(listPackages).not.toHaveBeenCalled();
+});

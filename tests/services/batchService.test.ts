@@ -98,3 +98,15 @@ test('Undo leaves out a deleted user app', async () => {
 
   expect(getBatch().items).toMatchObject([{ package: FEED, status: 'done' }]);
 });
+
+test('a cancelled batch is finished after the app was killed', async () => {
+  const context = createContext();
+  withholdResult(context, FEED);
+  void context.startBatch('disable', [FEED, WEATHER]);
+  await jest.advanceTimersByTimeAsync(1);
+  context.batchService.cancelBatch(context.thisPhone);
+
+  const services = createServices(context.ports);
+
+  expect(bindDevice(services).getBatch().status).toBe('finished');
+});

@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { AppEntry } from '@/domain/packages/appEntry';
+import { useFormatters } from '@/providers/LanguageProvider';
 import type { Tone } from '@/theme/palette';
 import { spacing } from '@/theme/spacing';
 
@@ -52,6 +53,7 @@ export function BatchGroup<Item extends NamedApp>({
   renderItem = (item) => <AppName app={item} />,
 }: BatchGroupProps<Item>): ReactElement | null {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length === 0) return null;
   const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
@@ -66,7 +68,7 @@ export function BatchGroup<Item extends NamedApp>({
         >
           {title}
         </Text>
-        <Badge tone={tone} label={String(items.length)} />
+        <Badge tone={tone} label={formatNumber(items.length)} />
       </View>
       <View>
         {shownItems.map((item) => (

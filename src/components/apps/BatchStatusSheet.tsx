@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { listItemsByStatus, listUndoableItems, type Batch } from '@/domain/packages/batch';
 import { useAreAppActionsLocked, useDeviceCaption } from '@/hooks/useApps';
 import { useBatchTitle } from '@/hooks/useBatch';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { useServices } from '@/providers/ServicesProvider';
 import type { TargetDevice } from '@/services/targetDevice';
 import { ACTION_ICONS } from '@/theme/packageActionIcons';
@@ -40,7 +41,7 @@ function BatchProgress({ batch }: { batch: Batch }): ReactElement {
   const completedCount = batch.items.filter(
     ({ status }) => status === 'done' || status === 'failed',
   ).length;
-  const progressText = t('apps.batch.progress', { completedCount, totalCount });
+  const progressText = t('common.progress', { completedCount, totalCount });
   const currentItem = batch.items.find((item) => item.status === 'pending');
   return (
     <>
@@ -49,6 +50,21 @@ function BatchProgress({ batch }: { batch: Batch }): ReactElement {
         {[progressText, currentItem?.label].filter(Boolean).join(' · ')}
       </Text>
     </>
+  );
+}
+
+/** It appears where the button that started, resumed or undid the batch was. */
+function CancelButton({ batch, onPress }: { batch: Batch; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isGuarded = useTapGuard();
+  return (
+    <Button
+      variant="secondary"
+      label={t(batch.status === 'paused' ? 'apps.batch.cancelRest' : 'common.cancel')}
+      disabled={isGuarded}
+      isBusy={listItemsByStatus(batch, 'pending').length === 0}
+      onPress={onPress}
+    />
   );
 }
 
@@ -64,11 +80,9 @@ export function BatchStatusSheet(props: BatchStatusSheetProps): ReactElement {
   const permanentCount = batch.action === 'uninstall' ? doneItems.length - undoableCount : 0;
 
   const cancelButton = (
-    <Button
-      key="cancel"
-      variant="secondary"
-      label={t(batch.status === 'paused' ? 'apps.batch.cancelRest' : 'common.cancel')}
-      isBusy={pendingItems.length === 0}
+    <CancelButton
+      key={batch.status}
+      batch={batch}
       onPress={() => batchService.cancelBatch(device)}
     />
   );

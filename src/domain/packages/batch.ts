@@ -80,6 +80,12 @@ export function listItemsByStatus({ items }: Batch, status: BatchItem['status'])
   return items.filter((item) => item.status === status);
 }
 
+/** Returns `batch` paused while it has pending items, and finished otherwise. */
+export function stopBatch(batch: Batch): Batch {
+  const hasRemainder = listItemsByStatus(batch, 'pending').length > 0;
+  return { ...batch, status: hasRemainder ? 'paused' : 'finished' };
+}
+
 export function listUndoableItems(batch: Batch): BatchItem[] {
   return listItemsByStatus(batch, 'done').filter((item) => item.isUndoable);
 }

@@ -1,11 +1,6 @@
 import { isAccessFailure, type FailureReason } from '@/domain/failures/failureReason';
 import { toOperationError } from '@/domain/failures/operationError';
-import {
-  listItemsByStatus,
-  listUndoableItems,
-  type Batch,
-  type BatchItem,
-} from '@/domain/packages/batch';
+import { listUndoableItems, stopBatch, type Batch, type BatchItem } from '@/domain/packages/batch';
 import type { ManagedApp } from '@/domain/packages/managedApp';
 import type { PackageAction } from '@/domain/packages/packageState';
 import { getUninstallEffect } from '@/domain/packages/removal';
@@ -91,8 +86,7 @@ export function createBatchService(
       items[index] = { ...item, ...result };
       batchStore.saveBatch({ ...getBatch(device), items });
     }
-    const hasRemainder = listItemsByStatus(getBatch(device), 'pending').length > 0;
-    batchStore.saveBatch({ ...getBatch(device), status: hasRemainder ? 'paused' : 'finished' });
+    batchStore.saveBatch(stopBatch(getBatch(device)));
   }
 
   return {
