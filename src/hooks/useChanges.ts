@@ -7,6 +7,7 @@ import {
   type Change,
   type PackageChange,
 } from '@/domain/changes/change';
+import type { ManagedApp } from '@/domain/packages/managedApp';
 import { useServices } from '@/providers/ServicesProvider';
 import type { ChangeReport } from '@/services/changes/changeService';
 import type { TargetDevice } from '@/services/targetDevice';
@@ -91,7 +92,10 @@ export function useChangeActions(device: TargetDevice): ChangeActions {
       await undoAllRun.startRun(
         orderedChanges.map((change) => ({
           title: getChangeTitle(change),
-          runStep: () => changeService.undoChange(device, change),
+          async runStep() {
+            await changeService.undoChange(device, change);
+            if (change.kind === 'display') await changeService.verifyDisplayUndo(device);
+          },
         })),
       );
     },
@@ -99,5 +103,15 @@ export function useChangeActions(device: TargetDevice): ChangeActions {
       changeService.dismissChange(device, change);
       void queryClient.invalidateQueries();
     },
+  };
+}
+
+/** Marks the records of an app that came back as restored. The app's state stays as it is. */
+export function useReturnedAppDismissal(device: TargetDevice): (app: ManagedApp) => void {
+  const { packageService } = useServices();
+  const queryClient = useQueryClient();
+  return (app) => {
+    packageService.markRestored(device, app);
+    void queryClient.invalidateQueries();
   };
 }

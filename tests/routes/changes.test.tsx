@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { breakPhone } from '../../dev/usb/targetPhone';
 import { connectTarget, createOtgContext, listOtgDevices } from '../support/otgContext';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressBackButton, pressControl, renderApp } from '../support/renderApp';
 import { createTestContext } from '../support/testContext';
 
 const SYSTEM_APP = 'com.example.feed';
@@ -12,6 +12,15 @@ beforeEach(() => jest.useFakeTimers());
 
 function changePackage({ services }, action, packageName) {
   return services.packageService.changePackage(services.thisPhone, action, { packageName });
+}
+
+async function undoAllWithDensityChange() {
+  const context = createTestContext();
+  await context.services.displayChangeService.applyDisplayChange(context.shell, { density: 400 });
+  await context.services.displayChangeService.keepDisplayChange();
+  await renderApp('/changes', context);
+  await pressControl('Undo all');
+  await pressControl('Undo all');
 }
 
 describe('Changes', () => {
@@ -61,6 +70,48 @@ describe('Changes', () => {
     expect(screen.getByText('1 change undone')).toBeOnTheScreen();
     expect(screen.getByText(/The command ended with an error/)).toBeOnTheScreen();
     expect(context.phone.state.packages[SYSTEM_APP].enabled).toBe(true);
+  });
+
+  test('"Undo all" counts the display once it is kept', async () => {
+    await undoAllWithDensityChange();
+
+    await pressControl('Keep');
+
+    expect(screen.getByText('1 change undone')).toBeOnTheScreen();
+  });
+
+  test('"Undo all" does not count a display that was not kept', async () => {
+    await undoAllWithDensityChange();
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText('0 changes undone')).toBeOnTheScreen();
+  });
+
+  test('the back button does not cancel "Undo all"', async () => {
+    const context = createTestContext();
+    await context.services.batteryService.setDozeForced(context.shell, true);
+    await changePackage(context, 'disable', SYSTEM_APP);
+    await renderApp('/changes', context);
+    context.phone.scriptReply('unforce', 'hang');
+    await pressControl('Undo all');
+    await pressControl('Undo all');
+
+    await pressBackButton();
+    await advanceTime(30_000);
+
+    expect(context.phone.state.packages[SYSTEM_APP].enabled).toBe(true);
+  });
+
+  test('stops listing an app that came back when the user keeps it', async () => {
+    const context = createTestContext();
+    await changePackage(context, 'disable', SYSTEM_APP);
+    context.phone.state.packages[SYSTEM_APP].enabled = true;
+    await renderApp('/changes', context);
+
+    await pressControl('Keep');
+
+    expect(screen.getByText('No changes')).toBeOnTheScreen();
   });
 
   test('says that a deleted user app cannot be undone', async () => {
@@ -151,6 +202,20 @@ describe('a second phone', () => {
     await advanceTime();
 
     expect(screen.getByText(/USB debugging/)).toBeOnTheScreen();
+  });
+
+  test('a failed revert names the second phone', async () => {
+    const { services, usb } = await openTool('changes');
+    const { shell } = services.adbService.getTargetDevice(listOtgDevices({ services })[0].serial);
+    await act(async () => {
+      void services.displayChangeService.applyDisplayChange(shell, { density: 400 });
+    });
+    await advanceTime(1000);
+
+    await act(async () => usb.detachTarget('pixel'));
+    await advanceTime(15_000);
+
+    expect(screen.getByText(/Pixel 7 Pro reverts by itself/)).toBeOnTheScreen();
   });
 
   test('an app that is disabled there is not a change of this phone', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +10,7 @@ import { Sheet, SheetRows } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { OperationError } from '@/domain/failures/operationError';
 import type { StepRunControls } from '@/hooks/useStepRun';
+import { useServices } from '@/providers/ServicesProvider';
 
 interface StepRowProps {
   title: string;
@@ -55,10 +57,15 @@ export function StepRunSheet(props: StepRunSheetProps): ReactElement | null {
   const { controls, runningTitle, getFinishedTitle, deviceCaption } = props;
   const { t } = useTranslation();
   const { run, cancelRun, clearRun } = controls;
-  if (!run) return null;
+  // After the remount of a density change, this sheet could open above "Keep changes?".
+  const isKeepDialogShown = useStore(
+    useServices().pendingDisplayStore,
+    ({ change }) => !!change?.applied,
+  );
+  if (!run || isKeepDialogShown) return null;
 
-  if (run.isRunning) {
-    const progress = t('steps.progress', {
+  if (run.status !== 'finished') {
+    const progress = t('common.progress', {
       completedCount: run.errors.length,
       totalCount: run.titles.length,
     });
@@ -67,8 +74,16 @@ export function StepRunSheet(props: StepRunSheetProps): ReactElement | null {
         icon="progress-wrench"
         title={runningTitle}
         subtitle={deviceCaption}
-        onClose={cancelRun}
-        actions={<Button variant="secondary" label={t('common.cancel')} onPress={cancelRun} />}
+        // Only Cancel stops the run: a stray press on the scrim must not.
+        onClose={() => undefined}
+        actions={
+          <Button
+            variant="secondary"
+            isBusy={run.status === 'cancelling'}
+            label={t('common.cancel')}
+            onPress={cancelRun}
+          />
+        }
       >
         <ProgressBar label={progress} fraction={run.errors.length / run.titles.length} />
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

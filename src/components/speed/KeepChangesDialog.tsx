@@ -43,7 +43,12 @@ export function KeepChangesDialog(): ReactElement | null {
           {t('keepChanges.revertFailed')}
         </Text>
         <Text color="textSecondary">
-          {t(`failures.${revertError.reason}.cause`)} {t('keepChanges.recoveryHint')}
+          {t(`failures.${revertError.reason}.cause`)}{' '}
+          {change.deviceSerial === undefined
+            ? t('keepChanges.recoveryHint')
+            : t('keepChanges.secondPhoneRecoveryHint', {
+                device: getDeviceName(change.deviceSerial),
+              })}
         </Text>
         <CommandBlock command={buildAdbResetDisplayCommand()} isCopyable />
         <ButtonRow>

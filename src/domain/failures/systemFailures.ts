@@ -3,6 +3,7 @@ export type SystemFailureReason =
   | 'channelLost'
   | 'commandFailed'
   | 'displayChangePending'
+  | 'displayNotKept'
   | 'dozeBlocked'
   | 'dozeDisabled'
   | 'interrupted'

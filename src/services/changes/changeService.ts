@@ -15,6 +15,7 @@ import {
 } from '@/domain/changes/findChanges';
 import { DISPLAY_SNAPSHOT_KEYS } from '@/domain/display/displaySnapshot';
 import { DNS_SETTING_KEYS } from '@/domain/dns/dnsState';
+import { OperationError } from '@/domain/failures/operationError';
 import { indexAppsByPackage } from '@/domain/packages/managedApp';
 import { parsePackageSnapshotKey } from '@/domain/packages/packageSnapshot';
 import { ADAPTIVE_BATTERY_KEY, ANIMATION_SCALE_KEYS } from '@/domain/settings/globalSettings';
@@ -36,6 +37,8 @@ export interface ChangeService {
   readChanges(device: TargetDevice): Promise<ChangeReport>;
   /** A display change starts the "Keep changes?" countdown. */
   undoChange(device: TargetDevice, change: Change): Promise<void>;
+  /** Waits for the answer to "Keep changes?", and rejects unless the display's undo was kept. */
+  verifyDisplayUndo(device: TargetDevice): Promise<void>;
   /** Stops listing a change that cannot be undone. */
   dismissChange(device: TargetDevice, change: PackageChange): void;
 }
@@ -118,6 +121,10 @@ export function createChangeService(
         default:
           await globalSettingsService.writeSettings(device.shell, change.undoAssignments);
       }
+    },
+    async verifyDisplayUndo({ shell }) {
+      await displayChangeService.waitForAnswer();
+      if ((await readDisplayChanges(shell)).length > 0) throw new OperationError('displayNotKept');
     },
     dismissChange({ shell }, { id }) {
       snapshotStore.deleteSnapshot({ key: id, deviceSerial: shell.deviceSerial });

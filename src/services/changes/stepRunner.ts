@@ -9,7 +9,8 @@ export interface Step {
 }
 
 export interface StepRun {
-  isRunning: boolean;
+  /** `cancelling` lasts until the step that is running has ended. */
+  status: 'running' | 'cancelling' | 'finished';
   titles: string[];
   /** One entry per step that has ended, in order. Null means success. */
   errors: (OperationError | null)[];
@@ -27,23 +28,33 @@ export interface StepRunner {
 
 export function createStepRunner(): StepRunner {
   const runStore: StepRunner['runStore'] = createStore(() => ({}));
-  const cancelledRunIds = new Set<string>();
+
+  function getStatus(runId: string): StepRun['status'] {
+    return runStore.getState()[runId]?.status ?? 'finished';
+  }
+
+  function updateRun(runId: string, fields: Partial<StepRun>): void {
+    const run = runStore.getState()[runId];
+    if (run) runStore.setState({ [runId]: { ...run, ...fields } });
+  }
 
   return {
     runStore,
     async startRun(runId, steps) {
-      if (runStore.getState()[runId]?.isRunning) return;
-      let run: StepRun = { isRunning: true, titles: steps.map(({ title }) => title), errors: [] };
-      cancelledRunIds.delete(runId);
+      if (getStatus(runId) !== 'finished') return;
+      const titles = steps.map(({ title }) => title);
+      let errors: StepRun['errors'] = [];
+      runStore.setState({ [runId]: { status: 'running', titles, errors } });
       for (const { runStep } of steps) {
-        if (cancelledRunIds.has(runId)) break;
-        runStore.setState({ [runId]: run });
-        const error = await runStep().then(() => null, toOperationError);
-        run = { ...run, errors: [...run.errors, error] };
+        if (getStatus(runId) === 'cancelling') break;
+        errors = [...errors, await runStep().then(() => null, toOperationError)];
+        updateRun(runId, { errors });
       }
-      runStore.setState({ [runId]: { ...run, isRunning: false } });
+      updateRun(runId, { status: 'finished' });
     },
-    cancelRun: (runId) => void cancelledRunIds.add(runId),
+    cancelRun(runId) {
+      if (getStatus(runId) === 'running') updateRun(runId, { status: 'cancelling' });
+    },
     clearRun: (runId) => runStore.setState({ [runId]: undefined }),
   };
 }

@@ -32,6 +32,8 @@ export interface DisplayChangeService {
   keepDisplayChange(): Promise<void>;
   /** Never rejects: a failure becomes the outcome. */
   revertDisplayChange(): Promise<void>;
+  /** Resolves once no change is pending: it was kept, reverted or abandoned. */
+  waitForAnswer(): Promise<void>;
   /** Stops tracking a change whose revert failed. */
   abandonDisplayChange(): void;
   /** Continues the countdown of a stored change, or reverts an expired one. */
@@ -134,8 +136,20 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
     }
   }
 
+  function waitForAnswer(): Promise<void> {
+    if (!pendingDisplayStore.getState().change) return Promise.resolve();
+    return new Promise((resolve) => {
+      const unsubscribe = pendingDisplayStore.subscribe(({ change }) => {
+        if (change) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   return {
     outcomeStore,
+    waitForAnswer,
     revertDisplayChange,
     abandonDisplayChange: () => clearChange(null),
     applyDisplayChange: (shell, requested) =>

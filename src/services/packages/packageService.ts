@@ -43,6 +43,8 @@ export interface PackageService {
     targetState: PackageState,
     request: PackageRequest,
   ): Promise<void>;
+  /** Marks the records restored whose removal no longer holds. Runs no command. */
+  markRestored(device: TargetDevice, app: ManagedApp): void;
 }
 
 export function createPackageService(
@@ -151,6 +153,8 @@ export function createPackageService(
 
   return {
     listApps,
+    markRestored: ({ shell: { deviceSerial } }, app) =>
+      journal.markRestored({ package: app.package, deviceSerial }, app.state),
     changePackage: (device, action, request) =>
       getDeviceLock(device).runExclusive(async () => {
         const entry = await readEntry(device, request.packageName);

@@ -5,7 +5,7 @@ export const systemFailures: Record<SystemFailureReason, FailureText> = {
   cancelled: { cause: 'You stopped this command.', nextStep: 'Run it again if you still need it.' },
   channelLost: {
     cause: 'Shizuku or root access was lost before the command finished.',
-    nextStep: 'Restore access, then try again.',
+    nextStep: 'Set up access, then try again.',
   },
   commandFailed: {
     cause: 'The command ended with an error.',
@@ -14,6 +14,10 @@ export const systemFailures: Record<SystemFailureReason, FailureText> = {
   displayChangePending: {
     cause: 'A display change is waiting for your answer.',
     nextStep: 'Keep or revert it first.',
+  },
+  displayNotKept: {
+    cause: 'The display went back, because the change was not kept.',
+    nextStep: 'Undo it again, then tap Keep.',
   },
   dozeBlocked: {
     cause: 'Android stopped before reaching deep sleep.',
@@ -57,7 +61,7 @@ export const systemFailures: Record<SystemFailureReason, FailureText> = {
     nextStep: 'Open the power menu, touch and hold “Power off”, then confirm safe mode.',
   },
   secureSettingsUnavailable: {
-    cause: 'Sysdeck may not change this setting yet.',
+    cause: 'Sysdeck is not allowed to change this setting yet.',
     nextStep: 'Grant secure-settings access or start Shizuku.',
   },
   targetDisconnected: {

@@ -44,7 +44,9 @@ export const keepChanges = {
   keepFailed: 'Change not kept',
   revertFailed: 'Display not reverted',
   recoveryHint:
-    'Sysdeck tries again when access returns. You can also reset the display from a computer:',
+    'Sysdeck tries again if access returns while this message is open. You can also undo the change later in Changes, or reset the display from a computer:',
+  secondPhoneRecoveryHint:
+    '{{device}} reverts by itself unless it restarts first. If it does not, use Repair, or reset its display from a computer:',
 };
 
 export const dns = {
@@ -95,9 +97,9 @@ export const battery = {
     'Background apps stay paused, even with the screen on, until you exit Doze or restart.',
   locked: 'Doze control needs Shizuku or root.',
   dozeForced: 'Doze forced',
-  dozeExited: 'Doze ended',
+  dozeExited: 'Doze exited',
   forceFailed: 'Doze not forced',
-  exitFailed: 'Doze not ended',
+  exitFailed: 'Doze not exited',
   everydaySaving: 'Everyday saving',
   adaptive: 'Adaptive Battery',
   adaptiveHint: 'Limits apps you rarely use',
