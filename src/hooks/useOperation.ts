@@ -59,7 +59,7 @@ export function useOperation<Input = void, Result = void>(
         { label: t('common.retryWithRoot'), onPress: () => startOnDevice(input, thisPhoneAsRoot) },
       ];
     }
-    if (error.reason === 'vendorRestriction') {
+    if (error.reason === 'vendorRestriction' || error.reason === 'installUserRestricted') {
       return [{ label: t('common.openDeveloperOptions'), onPress: openDeveloperOptions }];
     }
     if (isAccessFailure(error.reason)) {

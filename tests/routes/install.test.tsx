@@ -164,6 +164,16 @@ describe('Install APK', () => {
     expect(listLeftovers(context)).toEqual([]);
   });
 
+  test('a restricted install leads to Developer options', async () => {
+    const context = createTestContext();
+    context.phone.state.behavior.canInstallFromShell = false;
+    await confirmSample(SAMPLE_APKS.ordinary, context);
+
+    await pressControl('Open Developer options');
+
+    expect(context.openedScreens).toHaveLength(1);
+  });
+
   test.each([
     ['MISSING_SPLIT', /other splits are missing\. Pick the complete/],
     ['USER_RESTRICTED', /prompt was declined\. Turn on “Install via USB”/],
