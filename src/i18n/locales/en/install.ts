@@ -62,7 +62,7 @@ export const installFailures: Record<InstallFailureReason, FailureText> = {
     nextStep: 'Unpack it, and pick one APK.',
   },
   archiveTooLargeForTarget: {
-    cause: 'The phone that gets this app has too little free space for it.',
+    cause: 'The phone has too little free space to install this app.',
     nextStep: 'Free some space on it, then try again.',
   },
   archiveTooLargeToExtract: {
@@ -104,7 +104,7 @@ export const installFailures: Record<InstallFailureReason, FailureText> = {
   },
   installRejected: {
     cause: 'Android refused to install this app.',
-    nextStep: 'Look up its answer below for the reason.',
+    nextStep: 'The output below names the reason.',
   },
   installTestOnly: {
     cause: 'This is a test build from a development tool, which Android refuses by default.',

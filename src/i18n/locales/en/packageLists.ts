@@ -22,10 +22,10 @@ export const packageLists = {
     description: 'Disabled and removed apps, to a file',
     failed: 'Nothing saved',
   },
-  copied_one: 'Copied a list of {{count}} app',
-  copied_other: 'Copied a list of {{count}} apps',
-  saved_one: 'Saved a list of {{count}} app',
-  saved_other: 'Saved a list of {{count}} apps',
+  copied_one: 'Copied a list of {{count, number}} app',
+  copied_other: 'Copied a list of {{count, number}} apps',
+  saved_one: 'Saved a list of {{count, number}} app',
+  saved_other: 'Saved a list of {{count, number}} apps',
 };
 
 export const packageListFailures: Record<PackageListFailureReason, FailureText> = {
@@ -48,7 +48,7 @@ export const packageListFailures: Record<PackageListFailureReason, FailureText> 
   listNotFound: {
     cause: 'This text names no apps to disable or remove.',
     nextStep:
-      'Use a Canta or UAD-ng export, or UTF-8 text with one package name a line, such as com.example.app.',
+      'Use a Canta or UAD-ng export, or UTF-8 text with one package name per line, such as com.example.app.',
   },
   listNotSaved: {
     cause: 'The file could not be written.',
