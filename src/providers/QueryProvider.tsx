@@ -16,16 +16,18 @@ function createQueryClient(): QueryClient {
 
 /** Reads the system again on return to the foreground, and whenever the channel changes. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
-  const { privilegeService, privilegeStore } = useServices();
+  const { otgDeviceService, privilegeService, privilegeStore } = useServices();
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void privilegeService.refreshPrivileges();
       focusManager.setFocused(appState === 'active');
+      if (appState !== 'active') return;
+      void privilegeService.refreshPrivileges();
+      void otgDeviceService.refreshDevices();
     });
     return () => subscription.remove();
-  }, [privilegeService]);
+  }, [otgDeviceService, privilegeService]);
 
   useEffect(
     () =>

@@ -2,7 +2,6 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = {
@@ -10,13 +9,8 @@ export const FONT_ASSETS = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  JetBrainsMono_400Regular,
-};
-
-/** Ligatures would draw `--` and `->` in a command as other characters. */
-const MONOSPACE: TextStyle = {
-  fontFamily: 'JetBrainsMono_400Regular',
-  fontVariant: ['no-contextual', 'no-common-ligatures'],
+  // Ligatures would draw `--` and `->` as other characters, and Android cannot turn them off.
+  JetBrainsMono: require('../../assets/fonts/JetBrainsMono-NoLigatures.ttf'),
 };
 
 export const typography = {
@@ -38,9 +32,9 @@ export const typography = {
   },
   badge: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 16 },
   tabLabel: { fontFamily: 'Inter_500Medium', fontSize: 11, lineHeight: 16 },
-  mono: { ...MONOSPACE, fontSize: 12, lineHeight: 18 },
-  monoRow: { ...MONOSPACE, fontSize: 13, lineHeight: 20 },
-  monoInput: { ...MONOSPACE, fontSize: 15, lineHeight: 22 },
+  mono: { fontFamily: 'JetBrainsMono', fontSize: 12, lineHeight: 18 },
+  monoRow: { fontFamily: 'JetBrainsMono', fontSize: 13, lineHeight: 20 },
+  monoInput: { fontFamily: 'JetBrainsMono', fontSize: 15, lineHeight: 22 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -17,7 +17,8 @@ export function RootNavigator(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
       <View style={styles.fill}>
         <Portal.Host>
-          <View style={styles.fill} aria-hidden={hasOverlay}>
+          {/* Without `collapsable`, Fabric would reparent the stack when `aria-hidden` changes. */}
+          <View collapsable={false} style={styles.fill} aria-hidden={hasOverlay}>
             <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
           </View>
           <KeepChangesDialog />

@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         { backgroundColor: palette.background, borderColor: palette.divider },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View collapsable={false} role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, labelKey, icon, activeIcon }) => {
           const isActive = routeName === activeRouteName;
           const color = isActive ? 'accent' : 'textTertiary';

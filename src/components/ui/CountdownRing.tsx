@@ -28,7 +28,7 @@ export function CountdownRing({ deadline, durationMs }: CountdownRingProps): Rea
   const palette = usePalette();
   const remainingMs = useRemainingMs(deadline);
   return (
-    <View role="timer" style={styles.ring}>
+    <View collapsable={false} role="timer" style={styles.ring}>
       <View style={styles.arc}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...CIRCLE} stroke={palette.raised} />

@@ -51,6 +51,7 @@ export function Overlay({
   return (
     <Portal>
       <View
+        collapsable={false}
         role="dialog"
         aria-modal
         aria-label={label}

@@ -14,6 +14,7 @@ export function ScrollBody({ isRefreshable, children }: ScrollBodyProps): ReactE
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       refreshControl={isRefreshable ? <PullToRefresh /> : undefined}
       contentContainerStyle={styles.content}
     >

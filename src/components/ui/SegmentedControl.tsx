@@ -25,6 +25,7 @@ export function SegmentedControl<Value extends string>(
   const trackColors = { backgroundColor: palette.inset, borderColor: palette.divider };
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       style={[styles.track, trackColors, disabled && styles.disabled]}

@@ -8,6 +8,10 @@ import { usePalette } from '@/theme/theme';
 export function Spinner({ color = 'accent' }: { color?: keyof Palette }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator size={22} color={usePalette()[color]} aria-label={t('common.working')} />
+    <ActivityIndicator
+      size={22}
+      color={usePalette()[color]}
+      accessibilityLabel={t('common.working')}
+    />
   );
 }

@@ -30,13 +30,17 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const isDisabled = inputProps.editable === false;
   const validBorderColor = isFocused ? palette.accent : getTint(palette.text);
   const frameColors = {
     backgroundColor: palette[surface],
     borderColor: isInvalid ? palette.error : validBorderColor,
   };
   return (
-    <View style={[styles.frame, frameColors, inputProps.editable === false && styles.disabled]}>
+    <View
+      aria-disabled={isDisabled}
+      style={[styles.frame, frameColors, isDisabled && styles.disabled]}
+    >
       {leading}
       <TextInput
         autoCapitalize="none"
