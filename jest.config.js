@@ -5,7 +5,7 @@ const [transformedPackagesPattern, ...otherIgnorePatterns] = androidPreset.trans
 module.exports = {
   preset: 'jest-expo/android',
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['<rootDir>/tests/(browser|build|native)/'],
+  testPathIgnorePatterns: ['<rootDir>/tests/(browser|build|native|screenshots)/'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupJest.ts'],
   // @yume-chan packages are published as ES modules only.
   transformIgnorePatterns: [
