@@ -86,6 +86,7 @@ test('collects INFO and TEXT, cut at NUL, until the final response', async () =>
     status: 'fail',
     message: 'reason',
     infoLines: ['one', 'two'],
+    wasSent: true,
     text: 'ab',
   });
 });

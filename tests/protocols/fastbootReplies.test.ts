@@ -11,7 +11,7 @@ function createReply(
   message = '',
   infoLines: string[] = [],
 ): FastbootReply {
-  return { status, message, infoLines, text: '' };
+  return { status, message, infoLines, text: '', wasSent: true };
 }
 
 function createSender(replies: Record<string, FastbootReply>) {

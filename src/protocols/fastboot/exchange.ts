@@ -10,6 +10,7 @@ const FINAL_STATUSES = { OKAY: 'okay', FAIL: 'fail', DATA: 'data' } as const;
 export interface Exchange {
   readonly reply: Promise<FastbootReply>;
   isSettled(): boolean;
+  markAsSent(): void;
   /** Returns true when `response` is the final one of the command. */
   handleResponse(response: FastbootResponse): boolean;
   handleDisconnect(): void;
@@ -20,6 +21,7 @@ export function startExchange(options: WaitOptions): Exchange {
   let text = '';
   let capturedLength = 0;
   let isSettled = false;
+  let wasSent = false;
   let resolveReply: (reply: FastbootReply) => void;
   const reply = new Promise<FastbootReply>((resolve) => {
     resolveReply = resolve;
@@ -29,7 +31,7 @@ export function startExchange(options: WaitOptions): Exchange {
   function settleExchange(status: FastbootReply['status'], message = ''): void {
     isSettled = true;
     watchdog.stopWatchdog();
-    resolveReply({ status, message, infoLines, text });
+    resolveReply({ status, message, infoLines, text, wasSent });
   }
 
   function captureOutput(response: FastbootResponse): void {
@@ -44,6 +46,9 @@ export function startExchange(options: WaitOptions): Exchange {
   return {
     reply,
     isSettled: () => isSettled,
+    markAsSent() {
+      wasSent = true;
+    },
     handleResponse(response) {
       if (response.type === 'INFO' || response.type === 'TEXT') {
         captureOutput(response);

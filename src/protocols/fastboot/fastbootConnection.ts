@@ -81,6 +81,7 @@ export function connectFastboot(connection: UsbConnection): FastbootConnection {
     const finished = new Promise<void>((finishCommand) => {
       inFlight = { exchange, finishCommand };
     });
+    exchange.markAsSent();
     // No zero-length packet follows: Qualcomm bootloaders would parse it as an empty command.
     await connection.writeBulk(encodeText(command)).catch(link.closeWithError);
     await finished;

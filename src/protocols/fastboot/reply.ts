@@ -13,6 +13,8 @@ export interface FastbootReply {
   infoLines: string[];
   /** The TEXT payloads, concatenated. */
   text: string;
+  /** False when the command ended while it waited for an earlier one. */
+  wasSent: boolean;
 }
 
 /** Sends one command. A service wraps `sendCommand` in it to set options and record History. */

@@ -1,12 +1,16 @@
-import { COMMAND_TIMEOUT_MS } from '@/domain/commands/shellResult';
+import { COMMAND_TIMEOUT_MS, type ShellResult } from '@/domain/commands/shellResult';
 import { parseFastbootVariables } from '@/domain/otg/fastbootVariables';
 import { findLockState, readLockState, type LockState } from '@/protocols/fastboot/lockState';
 import { toShellResult, type FastbootReply } from '@/protocols/fastboot/reply';
 import { GET_ALL_VARIABLES_COMMAND } from '@/protocols/fastboot/variables';
+import type { ProtocolErrorKind } from '@/protocols/protocolError';
 import type { WaitOptions } from '@/protocols/watchdog';
 import type { CommandExecutor } from '@/services/commands/commandExecutor';
 
 import type { OtgDeviceService } from './otgDeviceService';
+
+/** A detach fails the pending transfer, or its event arrives first and closes the connection. */
+const DETACH_ERROR_KINDS: readonly ProtocolErrorKind[] = ['disconnected', 'closed'];
 
 export type FastbootRebootCommand = 'reboot' | 'reboot-bootloader';
 
@@ -22,12 +26,6 @@ export interface BootloaderState {
 export interface FastbootService {
   /** Leaves no History record. Resolves every reply, including FAIL, a timeout and a detach. */
   sendCommand(
-    serial: string,
-    command: string,
-    options?: Partial<WaitOptions>,
-  ): Promise<FastbootReply>;
-  /** As `sendCommand`, with a History record that is stored before the command is sent. */
-  sendRecordedCommand(
     serial: string,
     command: string,
     options?: Partial<WaitOptions>,
@@ -51,58 +49,46 @@ export function createFastbootService(
     return connection.sendCommand(command, { timeoutMs, signal });
   }
 
-  /** Sends inside a History record. `failure` is set for each reply but OKAY. */
-  async function recordCommand(
-    serial: string,
-    command: string,
-    getReply: () => Promise<FastbootReply>,
-  ): Promise<{ reply: FastbootReply; failure: unknown }> {
-    let reply: FastbootReply | undefined;
-    let failure: unknown;
-    try {
-      await executor.executeOperation({
-        deviceSerial: serial,
-        command,
-        async runOperation() {
-          reply = await getReply();
-          return toShellResult(reply);
-        },
-      });
-    } catch (error) {
-      failure = error;
-    }
-    if (!reply) throw failure;
-    return { reply, failure };
+  async function readBootloaderState(serial: string): Promise<BootloaderState> {
+    let infoLines: string[] = [];
+    await executor.executeOperation({
+      deviceSerial: serial,
+      command: GET_ALL_VARIABLES_COMMAND,
+      async runOperation() {
+        const reply = await sendCommand(serial, GET_ALL_VARIABLES_COMMAND);
+        infoLines = reply.infoLines;
+        return toShellResult(reply);
+      },
+    });
+    const variables = parseFastbootVariables(infoLines);
+    const listedLockState = findLockState(variables);
+    const lockState =
+      listedLockState === 'unknown'
+        ? await readLockState((command) => sendCommand(serial, command))
+        : listedLockState;
+    return { variables, lockState };
+  }
+
+  /** Some bootloaders reset before their OKAY is read, so a detach after the command counts too. */
+  async function sendReboot(serial: string, command: FastbootRebootCommand): Promise<ShellResult> {
+    const { connection } = deviceService.getLink(serial, 'fastboot');
+    const reply = await connection.sendCommand(command, { timeoutMs: COMMAND_TIMEOUT_MS });
+    const hasReset =
+      reply.status === 'disconnected' &&
+      reply.wasSent &&
+      DETACH_ERROR_KINDS.includes((await connection.closed).kind);
+    return toShellResult(hasReset ? { ...reply, status: 'okay' } : reply);
   }
 
   return {
     sendCommand,
-    async sendRecordedCommand(serial, command, options) {
-      const { reply } = await recordCommand(serial, command, () =>
-        sendCommand(serial, command, options),
-      );
-      return reply;
-    },
-    async readBootloaderState(serial) {
-      const { reply, failure } = await recordCommand(serial, GET_ALL_VARIABLES_COMMAND, () =>
-        sendCommand(serial, GET_ALL_VARIABLES_COMMAND),
-      );
-      if (failure) throw failure;
-      const variables = parseFastbootVariables(reply.infoLines);
-      const listedLockState = findLockState(variables);
-      const lockState =
-        listedLockState === 'unknown'
-          ? await readLockState((command) => sendCommand(serial, command))
-          : listedLockState;
-      return { variables, lockState };
-    },
+    readBootloaderState,
     async rebootDevice(serial, command) {
-      const { failure } = await recordCommand(serial, command, async () => {
-        const reply = await sendCommand(serial, command);
-        // Some bootloaders reset before their OKAY is read.
-        return reply.status === 'disconnected' ? { ...reply, status: 'okay' } : reply;
+      await executor.executeOperation({
+        deviceSerial: serial,
+        command,
+        runOperation: () => sendReboot(serial, command),
       });
-      if (failure) throw failure;
     },
   };
 }

@@ -19,14 +19,13 @@ test('an unrecorded command leaves History empty', async () => {
   expect(listHistory(services)).toEqual([]);
 });
 
-test('a recorded command resolves a FAIL reply and stores it as failed', async () => {
-  const { fastbootService, services, serial } = await connectBootloader({ 'oem x': ['FAILno'] });
+test('a refused reboot is stored as failed, with the reason', async () => {
+  const { fastbootService, services, serial } = await connectBootloader({ reboot: ['FAILno'] });
 
-  const reply = await fastbootService.sendRecordedCommand(serial, 'oem x');
+  await expect(fastbootService.rebootDevice(serial, 'reboot')).rejects.toThrow('commandFailed');
 
-  expect(reply).toMatchObject({ status: 'fail', message: 'no' });
   expect(listHistory(services)).toMatchObject([
-    { command: 'oem x', deviceSerial: serial, status: 'failed', stderr: 'no' },
+    { command: 'reboot', deviceSerial: serial, status: 'failed', stderr: 'no' },
   ]);
 });
 
@@ -35,18 +34,18 @@ test('a command without a timeout waits until it is aborted', async () => {
   const abortController = new AbortController();
 
   const options = { timeoutMs: null, signal: abortController.signal };
-  const reply = fastbootService.sendRecordedCommand(serial, 'oem x', options);
+  const reply = fastbootService.sendCommand(serial, 'oem x', options);
   await jest.advanceTimersByTimeAsync(600_000);
   abortController.abort();
 
   expect((await reply).status).toBe('aborted');
 });
 
-test('a recorded command to an offline device rejects', async () => {
+test('a command to an offline device rejects', async () => {
   const { fastbootService, usb, serial } = await connectBootloader();
   usb.detachTarget('qualcomm');
 
-  await expect(fastbootService.sendRecordedCommand(serial, 'reboot')).rejects.toMatchObject({
+  await expect(fastbootService.sendCommand(serial, 'reboot')).rejects.toMatchObject({
     reason: 'targetDisconnected',
   });
 });
@@ -57,6 +56,25 @@ test('a detach in place of OKAY completes a reboot', async () => {
   await fastbootService.rebootDevice(serial, 'reboot');
 
   expect(listHistory(services)).toMatchObject([{ command: 'reboot', status: 'ok' }]);
+});
+
+test('a malformed reply does not complete a reboot', async () => {
+  const { fastbootService, serial } = await connectBootloader({ reboot: ['garbage'] });
+
+  await expect(fastbootService.rebootDevice(serial, 'reboot')).rejects.toMatchObject({
+    reason: 'targetDisconnected',
+  });
+});
+
+test('a detach does not complete a reboot that was still queued', async () => {
+  const { fastbootService, usb, serial } = await connectBootloader({ 'oem x': [] });
+  void fastbootService.sendCommand(serial, 'oem x');
+  const failure = fastbootService.rebootDevice(serial, 'reboot').catch((error) => error);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  usb.detachTarget('qualcomm');
+
+  expect(await failure).toMatchObject({ reason: 'targetDisconnected' });
 });
 
 test.each([
