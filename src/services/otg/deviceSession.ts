@@ -3,10 +3,15 @@ import { Mutex } from 'async-mutex';
 import type { OtgDevice } from '@/domain/otg/otgDevice';
 import type { UsbInterfaceMatch } from '@/domain/otg/usbInterface';
 import type { UsbTransport } from '@/ports/usbTransport';
+import { waitForTimer } from '@/protocols/eventLoop';
 import { connectFastboot } from '@/protocols/fastboot/fastbootConnection';
+import { ProtocolError } from '@/protocols/protocolError';
 
 import type { AdbKeyService } from './adbKeyService';
 import { openAdbLink, type DeviceLink } from './deviceLink';
+
+/** Android fails the transfers of an unplugged device before it reports the detach. */
+export const DETACH_EVENT_TIMEOUT_MS = 1_000;
 
 interface SessionOptions {
   transport: UsbTransport;
@@ -41,6 +46,12 @@ export function createDeviceSession(options: SessionOptions): DeviceSession {
 
   function reportChange(signal: AbortSignal, changes: Partial<OtgDevice>): void {
     if (!signal.aborted) options.onChange(changes);
+  }
+
+  async function reportFailure(signal: AbortSignal, error: unknown): Promise<void> {
+    const isTransferFailure = error instanceof ProtocolError && error.kind === 'disconnected';
+    if (isTransferFailure) await waitForTimer(DETACH_EVENT_TIMEOUT_MS);
+    reportChange(signal, { status: 'failed', failureDetail: String(error) });
   }
 
   async function openLink(signal: AbortSignal): Promise<DeviceLink> {
@@ -90,7 +101,7 @@ export function createDeviceSession(options: SessionOptions): DeviceSession {
       reportChange(signal, { status: 'requestingPermission', failureDetail: undefined });
       attemptLock
         .runExclusive(() => runAttempt(signal))
-        .catch((error) => reportChange(signal, { status: 'failed', failureDetail: String(error) }));
+        .catch((error) => reportFailure(signal, error));
     },
   };
 }

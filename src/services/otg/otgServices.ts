@@ -24,7 +24,8 @@ export function createOtgServices({ ports, storage, executor }: CoreServices): O
     createDeviceRegistry(createKnownDeviceStore(storage), ports.randomSource),
     createAdbKeyService(ports, createAdbKeyStore(storage)),
   );
-  void otgDeviceService.refreshDevices();
+  // Each OTG screen enumerates again, and the device list shows the error of that attempt.
+  otgDeviceService.refreshDevices().catch(() => undefined);
 
   return {
     otgDeviceService,

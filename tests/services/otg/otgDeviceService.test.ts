@@ -2,6 +2,7 @@ import { assert, asyncProperty, constantFrom, nat } from 'fast-check';
 
 import { getAuthState } from '@/domain/otg/otgDevice';
 import { createServices } from '@/services/createServices';
+import { DETACH_EVENT_TIMEOUT_MS } from '@/services/otg/deviceSession';
 
 import { createSimulator } from '../../../dev/createSimulator';
 import {
@@ -198,6 +199,36 @@ describe('identity', () => {
 
     expect(listOtgDevices(context)).toMatchObject([{ hasRealSerial: false, status: 'ready' }]);
     expect(context.services.otgDeviceService.findDevice('CLONE')).toBeUndefined();
+  });
+});
+
+describe('a transfer that fails before the detach event', () => {
+  /** Unplugs a connected target, and returns the statuses that the device has from then on. */
+  async function unplugWithDelayedEvent(eventDelayMs) {
+    const simulator = createSimulator({ scenario: 'fresh' });
+    const { transport } = simulator.usb;
+    const subscribeToDeviceEvents = (listener) =>
+      transport.subscribeToDeviceEvents((event) =>
+        setTimeout(listener, event.type === 'detached' ? eventDelayMs : 0, event),
+      );
+    const usbTransport = { ...transport, subscribeToDeviceEvents };
+    const services = createServices({ ...simulator.ports, usbTransport });
+    await connectTarget(simulator, 'qualcomm');
+    const statuses: string[] = [];
+    services.otgDeviceService.deviceStore.subscribe(() =>
+      statuses.push(...listStatuses({ services })),
+    );
+    simulator.usb.detachTarget('qualcomm');
+    await jest.advanceTimersByTimeAsync(DETACH_EVENT_TIMEOUT_MS);
+    return statuses;
+  }
+
+  test('is not shown as a failed connection', async () => {
+    expect(await unplugWithDelayedEvent(200)).toEqual(['offline']);
+  });
+
+  test('is a failed connection when no event follows', async () => {
+    expect(await unplugWithDelayedEvent(60_000)).toEqual(['failed']);
   });
 });
 
