@@ -186,7 +186,6 @@ describe('OTG Console', () => {
     await openConsole();
     await runCommand('sleep 1; echo late');
     scrollOutputTo(100);
-    scrollOutputTo(0);
     await advanceTime(2_000);
     expect(screen.queryByText('late')).toBeNull();
 

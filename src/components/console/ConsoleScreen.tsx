@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -11,6 +10,7 @@ import type { TargetDevice } from '@/services/targetDevice';
 import { spacing } from '@/theme/spacing';
 
 import { CommandInputBar } from './CommandInputBar';
+import { KeepAwake } from './KeepAwake';
 import { PropertiesView } from './PropertiesView';
 import { QuickCommandBar } from './QuickCommandBar';
 import { ScrollbackView } from './ScrollbackView';
@@ -27,12 +27,6 @@ interface ConsoleScreenProps extends ScreenHeaderProps {
   /** Why it does not, or what limits it. */
   notice: ReactNode;
   onReboot: () => void;
-}
-
-/** Android stops JavaScript timers while the screen is off, and the timeout with them. */
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 /** The console of this phone or of a second one. */

@@ -1,19 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { ConsoleLine } from '@/domain/console/consoleLine';
+import { groupLinesIntoBlocks, type LineBlock } from '@/domain/console/lineBlocks';
 import type { Scrollback } from '@/domain/console/scrollback';
 import { useIsCommandRunning } from '@/hooks/useConsole';
 import type { ConsoleSession } from '@/services/console/consoleSession';
@@ -26,52 +24,45 @@ import { RunningIndicator } from './RunningIndicator';
 /** Within this distance of the end, in dp, the view follows new output. */
 const FOLLOW_DISTANCE = 4;
 
+const BLOCKS_PER_BATCH = 4;
+
 interface ScrollbackViewProps {
   session: ConsoleSession;
   deviceName: string;
 }
 
-function renderLine({ item }: { item: ConsoleLine }): ReactElement {
-  return <ConsoleLineText line={item} />;
+/** A screen reader follows the order of an inverted list, so each item holds its lines in order. */
+function renderBlock({ item }: { item: LineBlock }): ReactElement {
+  return (
+    <View>
+      {item.lines.map((line) => (
+        <ConsoleLineText key={line.id} line={line} />
+      ))}
+    </View>
+  );
 }
 
-/** Follows the output. Scrolling up holds a snapshot, which the limits cannot trim while it is read. */
+/**
+ * The list is inverted, so offset 0 is the newest line and follows the output without scrolling.
+ * Scrolling up holds a snapshot, which the limits cannot trim while it is read.
+ */
 export function ScrollbackView({ session, deviceName }: ScrollbackViewProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = usePalette().inset;
-  const listRef = useRef<FlashListRef<ConsoleLine>>(null);
-  const previousOffset = useRef(0);
+  const listRef = useRef<FlatList<LineBlock>>(null);
   const [snapshot, setSnapshot] = useState<Scrollback | null>(null);
   const scrollback = useStore(session.store, (state) => snapshot ?? state.scrollback);
   const isRunning = useIsCommandRunning(session);
-
-  function scrollToEnd(): void {
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }
-
-  function handleResize(): void {
-    // A resize can lower the offset, which must not count as scrolling up.
-    previousOffset.current = 0;
-    if (!snapshot) scrollToEnd();
-  }
+  const blocks = useMemo(() => groupLinesIntoBlocks(scrollback.lines), [scrollback]);
 
   function showLatestOutput(): void {
     setSnapshot(null);
-    scrollToEnd();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (endDistance < FOLLOW_DISTANCE) setSnapshot(null);
-    else if (contentOffset.y < previousOffset.current) setSnapshot(scrollback);
-    previousOffset.current = contentOffset.y;
+    setSnapshot(nativeEvent.contentOffset.y < FOLLOW_DISTANCE ? null : scrollback);
   }
-
-  // A notice that disappears and returns within one frame lowers the offset without a resize event.
-  useLayoutEffect(() => {
-    if (!snapshot) scrollToEnd();
-  });
 
   const handleCommandOrClear = useEffectEvent(showLatestOutput);
   useEffect(
@@ -84,30 +75,37 @@ export function ScrollbackView({ session, deviceName }: ScrollbackViewProps): Re
   );
 
   return (
-    <View style={[styles.frame, { backgroundColor }]} onLayout={handleResize}>
-      <FlashList
+    <View style={[styles.frame, { backgroundColor }]}>
+      {blocks.length === 0 && (
+        <Text variant="caption" color="textTertiary" style={styles.emptyNote}>
+          {t('shellConsole.emptyOutput', { name: deviceName })}
+        </Text>
+      )}
+      <FlatList
         ref={listRef}
+        inverted
         role="region"
         aria-label={t('shellConsole.output')}
         tabIndex={0}
-        data={scrollback.lines}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={renderLine}
-        ListHeaderComponent={
+        data={blocks}
+        // A browser reports no layout for a block that only moves, so a new index remounts it.
+        keyExtractor={({ id }, index) => `${id}:${index}`}
+        renderItem={renderBlock}
+        ListFooterComponent={
           scrollback.isTruncated ? (
             <Text variant="caption" color="textTertiary" style={styles.truncationNote}>
               {t('shellConsole.truncated')}
             </Text>
           ) : null
         }
-        ListEmptyComponent={
-          <Text variant="caption" color="textTertiary">
-            {t('shellConsole.emptyOutput', { name: deviceName })}
-          </Text>
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        onContentSizeChange={handleResize}
+        initialNumToRender={BLOCKS_PER_BATCH}
+        maxToRenderPerBatch={BLOCKS_PER_BATCH}
+        // Each update of endless output replaces every rendered line.
+        windowSize={3}
+        // On Android, clipping prevents the selection of text in a row.
+        removeClippedSubviews={false}
         onScroll={handleScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -132,7 +130,9 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     borderRadius: radius.control,
   },
-  content: { padding: spacing.md },
+  emptyNote: { padding: spacing.md },
+  // In an inverted list, `flex-end` puts short output at the top.
+  content: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.md },
   truncationNote: { paddingBottom: spacing.sm },
   latestButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

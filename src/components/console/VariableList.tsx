@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { FlatList, StyleSheet, View, type RefreshControlProps } from 'react-native';
 
 import { CardSegment } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,8 @@ import { Section } from '@/components/ui/Section';
 import { searchVariables, type Variable } from '@/domain/console/variableSearch';
 import { useFeedback } from '@/hooks/useFeedback';
 import { spacing } from '@/theme/spacing';
+
+const ROWS_PER_SCREEN = 12;
 
 interface VariableListProps {
   variables: Variable[];
@@ -50,7 +51,7 @@ export function VariableList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={matches}
       keyExtractor={({ name }) => name}
       renderItem={renderVariable}
@@ -80,7 +81,7 @@ export function VariableList({
         )
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={ROWS_PER_SCREEN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
