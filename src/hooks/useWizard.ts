@@ -10,6 +10,7 @@ import { isDismissible, type WizardSession } from '@/domain/wizard/wizardSession
 import { useServices } from '@/providers/ServicesProvider';
 
 import { useFeedback } from './useFeedback';
+import { useOtgDevices } from './useOtgDevices';
 
 export interface Wizard {
   session: WizardSession;
@@ -41,7 +42,7 @@ function useLeaveHandler(serial: string): void {
 export function useWizard(serial: string): Wizard | null {
   const { otgDeviceService, wizardService, wizardStore } = useServices();
   const session = useStore(wizardStore, () => wizardService.findSession(serial));
-  const { devices } = useStore(otgDeviceService.deviceStore);
+  const { devices } = useOtgDevices();
 
   // Before the first paint, so that the result of an earlier session is never shown.
   useLayoutEffect(() => wizardService.openWizard(serial), [serial, wizardService]);

@@ -124,6 +124,30 @@ describe('results', () => {
     expect(session.message).toBe('unconfirmed');
   });
 
+  test('a lock is not claimed from an Android that has never reported "unlocked"', () => {
+    const { session } = runEvents(
+      ...listSendEvents('lock', { lockState: 'unlocked' }),
+      { type: 'disconnected' },
+      { type: 'connected', mode: 'adb' },
+      createReading('locked', 'android'),
+    );
+
+    expect(session.message).toBe('unconfirmed');
+  });
+
+  test('a lock is claimed from an Android that reported "unlocked" before', () => {
+    const { session } = runEvents(
+      createInspection({ mode: 'android', lockState: 'unlocked' }),
+      { type: 'connected', mode: 'fastboot' },
+      ...listSendEvents('lock', { lockState: 'unlocked' }),
+      { type: 'disconnected' },
+      { type: 'connected', mode: 'adb' },
+      createReading('locked', 'android'),
+    );
+
+    expect(session.message).toBe('changed');
+  });
+
   test('a dismissed session ignores a re-attach', () => {
     const { effects } = runEvents(
       ...listSendEvents(),

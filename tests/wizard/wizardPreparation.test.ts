@@ -99,6 +99,18 @@ describe('step 3', () => {
     expect(wizard.getSession().message).toBe('choosingAction');
   });
 
+  test('continues when the target enters fastboot after an unanswered reboot', async () => {
+    const wizard = await openWizard('pixel');
+    await wizard.dispatchEvent({ type: 'warningAccepted' });
+    wizard.target.updateState({ fault: 'silent' });
+    await wizard.dispatchEvent({ type: 'rebootConfirmed' }, 30_000);
+    expect(wizard.getSession().message).toBe('rebootFailed');
+
+    await wizard.replugTarget({ fault: 'none', mode: 'bootloader' });
+
+    expect(wizard.getSession().message).toBe('choosingAction');
+  });
+
   test('continues after an app restart during the reboot', async () => {
     const wizard = await startReboot();
     await jest.advanceTimersByTimeAsync(1_000);
@@ -153,6 +165,16 @@ describe('steps 4 and 5', () => {
 
     expect(wizard.getSession().message).toBe('choosingAction');
     expect(listLockCommands(wizard.target)).toEqual([]);
+  });
+
+  test('forgets the unlock ability once Android, where it can change, has run', async () => {
+    const changes = { isUnlocked: true, isOemUnlockAllowed: false, hasOemUnlockProperty: false };
+    const wizard = await openWizard('pixel', changes);
+    await wizard.reachBootloader();
+
+    await wizard.replugTarget({ mode: 'android', isOemUnlockAllowed: true });
+
+    expect(wizard.getSession()).toMatchObject({ message: 'readyToReboot', oemUnlock: 'unknown' });
   });
 
   test('sends nothing when the lock state changed before the confirmation', async () => {

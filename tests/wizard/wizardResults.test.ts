@@ -90,6 +90,16 @@ describe('a Pixel', () => {
     expect(listLockCommands(wizard.target)).toEqual(['flashing unlock']);
   });
 
+  test('keeps the record unconfirmed after an app restart without the target', async () => {
+    const wizard = await sendFromWizard('pixel');
+    const restart = wizard.restartApp();
+    wizard.usb.detachTarget('pixel');
+
+    await restart;
+
+    expect(wizard.listLockRecords()).toMatchObject([{ failureReason: 'resultUnconfirmed' }]);
+  });
+
   test('has the attempt in storage before the command arrives', async () => {
     const wizard = await openWizard('pixel');
     await wizard.reachBootloader();
@@ -115,7 +125,9 @@ describe('a Qualcomm bootloader', () => {
     await jest.advanceTimersByTimeAsync(REBOOT_MS);
 
     expect(wizard.getSession().message).toBe('unconfirmed');
-    expect(wizard.listLockRecords()).toMatchObject([{ status: 'timeout' }]);
+    expect(wizard.listLockRecords()).toMatchObject([
+      { status: 'timeout', failureReason: 'resultUnconfirmed' },
+    ]);
   });
 
   test('is confirmed over ADB once USB debugging is on again', async () => {

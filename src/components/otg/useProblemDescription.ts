@@ -12,6 +12,7 @@ import { buildOtgHref } from './otgRoutes';
 
 const PROBLEM_APPEARANCE: Record<ConnectionProblemKind, { icon: IconName; tone: Tone }> = {
   offline: { icon: 'power-plug-off-outline', tone: 'neutral' },
+  unlisted: { icon: 'power-plug-off-outline', tone: 'neutral' },
   requestingPermission: { icon: 'usb', tone: 'accent' },
   permissionDenied: { icon: 'lock-outline', tone: 'warning' },
   connecting: { icon: 'usb', tone: 'accent' },

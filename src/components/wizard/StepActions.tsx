@@ -27,7 +27,7 @@ function createEventButton(
 
 function listRetryButtons({ device, retryConnection }: Wizard, t: TFunction): StepButton[] {
   if (!device || !canRetryConnection(device)) return [];
-  return [{ label: t('wizard.askAgain'), onPress: retryConnection }];
+  return [{ label: t('common.retry'), onPress: retryConnection }];
 }
 
 function listProgressButtons(wizard: Wizard, t: TFunction, openSheet: () => void): StepButton[] {
@@ -90,9 +90,12 @@ function listResultButtons(wizard: Wizard, t: TFunction): StepButton[] {
       return [doneButton, ...readButtons];
     case 'unconfirmed': {
       const connectionButtons = [...listRetryButtons(wizard, t), ...readButtons];
-      const laterButton = { label: t('wizard.checkLater'), onPress: navigateBack };
+      // Without a serial number, no later attach is matched to this session.
+      const laterButtons = session.hasRealSerial
+        ? [{ label: t('wizard.checkLater'), onPress: navigateBack }]
+        : [];
       return [
-        ...(connectionButtons.length > 0 ? connectionButtons : [laterButton]),
+        ...(connectionButtons.length > 0 ? connectionButtons : laterButtons),
         { label: t('wizard.dismiss'), variant: 'secondary', onPress: dismissSession },
       ];
     }

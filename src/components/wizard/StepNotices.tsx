@@ -32,11 +32,12 @@ function listLockNotices(session: WizardSession, t: TFunction): NoticeProps[] {
 
 function createPanelNotice(message: string, serial: string, t: TFunction): NoticeProps {
   const onPress = (): void => router.dismissTo(buildOtgHref(serial, 'fastboot'));
-  return { message, tone: 'accent', action: { label: t('wizard.openPanel'), onPress } };
+  return { message, tone: 'accent', action: { label: t('otg.openFastbootPanel'), onPress } };
 }
 
 function listStepNotices(session: WizardSession, t: TFunction): NoticeProps[] {
   const { deviceLabel: device, otherDeviceSerial, reading } = session;
+  const eraseNotice = { message: t('wizard.notices.erase', { device }), tone: 'error' } as const;
   const promptNotice = { message: t('wizard.notices.promptMayBeOpen', { device }) };
   switch (session.message) {
     case 'readyToReboot':
@@ -48,13 +49,19 @@ function listStepNotices(session: WizardSession, t: TFunction): NoticeProps[] {
     }
     case 'waitingForFastboot':
     case 'fastbootTimeout':
+    case 'rebootFailed':
       if (!otherDeviceSerial) return [];
       return [createPanelNotice(t('wizard.notices.otherDevice', { device }), otherDeviceSerial, t)];
     case 'choosingAction':
       return [...listVendorNotices(session, t), ...listLockNotices(session, t)];
     case 'readyToSend':
+      return [eraseNotice];
     case 'waitingForKeys':
-      return [{ message: t('wizard.notices.erase', { device }), tone: 'error' }];
+      if (session.initialLockState !== 'unknown') return [eraseNotice];
+      return [
+        eraseNotice,
+        { message: t('wizard.notices.noStateReport', { device }), tone: 'accent' },
+      ];
     case 'oemCommandOffered':
       return [{ message: t('wizard.notices.eraseWithoutPrompt', { device }), tone: 'error' }];
     case 'unconfirmed':
@@ -68,7 +75,9 @@ function listStepNotices(session: WizardSession, t: TFunction): NoticeProps[] {
       if (reading?.source === 'android') {
         return [{ message: t('wizard.notices.androidSource', { device }), tone: 'accent' }];
       }
-      return session.message === 'unchanged' ? [promptNotice] : [];
+      return session.message === 'unchanged'
+        ? [promptNotice]
+        : [{ message: t('wizard.notices.slowStart', { device }), tone: 'accent' }];
     case 'commandFailed':
       return listVendorNotices(session, t);
     default:

@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KeepAwake } from '@/components/console/KeepAwake';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { hasResult, WIZARD_STEP_COUNT } from '@/domain/wizard/wizardSession';
@@ -14,12 +14,6 @@ import { StepCommand } from './StepCommand';
 import { StepNotices } from './StepNotices';
 import { StepSegments } from './StepSegments';
 import { StepSummary } from './StepSummary';
-
-/** Timers stop while the screen is off. Releasing fails when the request was refused or is pending. */
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function WizardSteps({ wizard }: { wizard: Wizard }): ReactElement {
   const { t } = useTranslation();

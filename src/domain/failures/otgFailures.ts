@@ -1,1 +1,2 @@
-export type OtgFailureReason = 'adbServiceRefused' | 'targetUnauthorized' | 'targetWrongMode';
+export type OtgFailureReason =
+  'adbServiceRefused' | 'resultUnconfirmed' | 'targetUnauthorized' | 'targetWrongMode';

@@ -1,7 +1,7 @@
 import { SAMSUNG_VENDOR_ID, type ConnectionStatus, type OtgDevice } from './otgDevice';
 
 export type ConnectionProblemKind =
-  Exclude<ConnectionStatus, 'ready'> | 'inFastboot' | 'inAdb' | 'outsideAndroid';
+  Exclude<ConnectionStatus, 'ready'> | 'unlisted' | 'inFastboot' | 'inAdb' | 'outsideAndroid';
 
 /** Why a screen cannot use its device. `device` is the one that Retry applies to. */
 export interface ConnectionProblem {
@@ -24,7 +24,11 @@ export function findConnectionProblem(
   const device =
     devices.find((candidate) => candidate.serial === serial && candidate.attachment) ??
     devices.find(isAwaitingPermission);
-  if (!device) return { kind: 'offline' };
+  if (!device) {
+    // A device without a serial number leaves the list, and its next attach is a new device.
+    const isListed = devices.some((candidate) => candidate.serial === serial);
+    return { kind: isListed ? 'offline' : 'unlisted' };
+  }
   if (device.status !== 'ready') return { kind: device.status, device };
   if (device.mode !== expectedMode) {
     return { kind: device.mode === 'adb' ? 'inAdb' : 'inFastboot', device };

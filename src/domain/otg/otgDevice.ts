@@ -49,6 +49,8 @@ export const SAMSUNG_VENDOR_ID = 0x04e8;
 /** Values that many unrelated devices report. */
 const PLACEHOLDER_SERIAL_PATTERN = /^(0+|0?123456789(0|abcdef?)?|unknown|android|\?+)$/i;
 
+const GENERIC_MODEL_PATTERN = /^(android|fastboot)$/i;
+
 /** Returns null for a serial number that cannot identify a device. */
 export function normalizeSerialNumber(serialNumber: string | null): string | null {
   // Some bootloaders pad the descriptor with uninitialized memory.
@@ -70,6 +72,9 @@ export function formatUsbIds({ vendorId, productId }: KnownDevice): string {
   return [vendorId, productId].map((id) => id.toString(16).padStart(4, '0')).join(':');
 }
 
-export function getDeviceLabel(device: KnownDevice): string {
-  return device.model ?? formatUsbIds(device);
+/** Many bootloaders call themselves "Android", which does not tell the user which phone it is. */
+export function getDeviceLabel(device: OtgDevice): string {
+  const { model, serial, hasRealSerial } = device;
+  if (model !== undefined && !GENERIC_MODEL_PATTERN.test(model)) return model;
+  return hasRealSerial ? serial : formatUsbIds(device);
 }

@@ -20,7 +20,7 @@ export function getAttemptOutcome({ message, attempt }: WizardSession): AttemptO
     case 'unchanged':
       return { status: 'failed', failureReason: attempt?.reply && 'noEffect' };
     case 'unconfirmed':
-      return { status: 'timeout' };
+      return { status: 'timeout', failureReason: 'resultUnconfirmed' };
     default:
       return { status: 'running' };
   }

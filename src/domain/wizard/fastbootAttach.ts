@@ -1,10 +1,11 @@
+import { isAwaitingPermission } from '@/domain/otg/connectionProblem';
 import type { OtgDevice } from '@/domain/otg/otgDevice';
 
 import type { WizardEvent } from './wizardEvent';
 import { isResumable, type WizardSession } from './wizardSession';
 
-function isUnidentified({ hasRealSerial, status }: OtgDevice): boolean {
-  return !hasRealSerial && (status === 'requestingPermission' || status === 'permissionDenied');
+function isUnidentified(device: OtgDevice): boolean {
+  return !device.hasRealSerial && isAwaitingPermission(device);
 }
 
 function listArrivals(session: WizardSession, devices: OtgDevice[]): OtgDevice[] {

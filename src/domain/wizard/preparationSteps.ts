@@ -45,11 +45,12 @@ function applyFastbootInspection(
 }
 
 function applyInspection(session: WizardSession, inspection: Inspection): Transition {
-  const isOemUnlockKnown = inspection.oemUnlock !== 'unknown';
+  // The user can change OEM unlocking in Android, so an earlier value holds only in fastboot.
+  const keepsOemUnlock = inspection.oemUnlock === 'unknown' && inspection.mode !== 'android';
   const nextSession = {
     ...session,
     vendor: inspection.vendor ?? session.vendor,
-    oemUnlock: isOemUnlockKnown ? inspection.oemUnlock : (session.oemUnlock ?? 'unknown'),
+    oemUnlock: keepsOemUnlock ? (session.oemUnlock ?? 'unknown') : inspection.oemUnlock,
   };
   if (nextSession.vendor === 'samsung') return createTransition(nextSession, 'samsungUnsupported');
   return inspection.mode === 'android'

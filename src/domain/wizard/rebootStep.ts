@@ -15,7 +15,8 @@ function resumeTimer(session: WizardSession): Transition {
 
 /**
  * Step 3. Timers stop while the app is paused and fire in any order with the events that queued up,
- * so an attach continues the wizard even after `fastbootTimeout`.
+ * so an attach continues the wizard even after `fastbootTimeout`. It does after `rebootFailed` too,
+ * because a phone that is slow to shut down still arrives.
  */
 export function reduceReboot(session: WizardSession, event: WizardEvent): Transition | null {
   const { message } = session;
@@ -33,7 +34,7 @@ export function reduceReboot(session: WizardSession, event: WizardEvent): Transi
       return createTransition(nextSession, message);
     }
     case 'appRestarted':
-      return message === 'fastbootTimeout' ? null : resumeTimer(session);
+      return session.state === 'failed' ? null : resumeTimer(session);
     case 'deadlineReached':
       return message === 'waitingForFastboot' ? createTransition(session, 'fastbootTimeout') : null;
     case 'rebootFailed':

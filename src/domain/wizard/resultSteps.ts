@@ -1,12 +1,16 @@
 import { createTransition, type Transition, type WizardEvent } from './wizardEvent';
-import { getRequestedLockState, type WizardSession } from './wizardSession';
+import { getRequestedLockState, type WizardLockState, type WizardSession } from './wizardSession';
 
 type EventOfType<Type> = Extract<WizardEvent, { type: Type }>;
 
-/** Root modules fake the lock properties. That shows when they contradict the bootloader. */
-function isAndroidContradicted({ androidLockState, initialLockState }: WizardSession): boolean {
-  const isKnown = androidLockState !== undefined && androidLockState !== 'unknown';
-  return isKnown && androidLockState !== initialLockState;
+/**
+ * Root modules make an unlocked phone report `locked`. Android is not trusted once it has
+ * contradicted the bootloader, and confirms a lock only if it reported `unlocked` before.
+ */
+function isAndroidTrusted(session: WizardSession, lockState: WizardLockState): boolean {
+  const { androidLockState = 'unknown', initialLockState, action } = session;
+  if (androidLockState !== 'unknown') return androidLockState === initialLockState;
+  return action === 'unlock' || lockState === 'unlocked';
 }
 
 function applyReading(
@@ -15,7 +19,7 @@ function applyReading(
   now: number,
 ): Transition {
   const isUsable =
-    lockState !== 'unknown' && !(source === 'android' && isAndroidContradicted(session));
+    lockState !== 'unknown' && (source === 'bootloader' || isAndroidTrusted(session, lockState));
   if (!isUsable) return createTransition({ ...session, reading: undefined }, 'unconfirmed');
   const readSession = { ...session, reading: { lockState, source, readAt: now } };
   if (session.initialLockState === 'unknown') return createTransition(readSession, 'unconfirmed');

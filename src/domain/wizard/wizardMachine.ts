@@ -41,6 +41,7 @@ export function reduceWizard(
     case 'waitingForFastboot':
     case 'waitingForPermission':
     case 'fastbootTimeout':
+    case 'rebootFailed':
       return reduceReboot(session, event);
     case 'waitingForKeys':
       return reduceKeyWait(session, event, now);
@@ -52,7 +53,6 @@ export function reduceWizard(
     case 'commandFailed':
     case 'samsungUnsupported':
     case 'oemUnlockNotAllowed':
-    case 'rebootFailed':
     case 'identityLost':
     case 'cancelled':
       return null;

@@ -1,5 +1,5 @@
+import { getDeviceLabel } from '@/domain/otg/otgDevice';
 import { describeFastbootAttach } from '@/domain/wizard/fastbootAttach';
-import { getDistinctLabel } from '@/domain/wizard/deviceLabel';
 import { findVendorByUsbId } from '@/domain/wizard/vendor';
 import type { UserEvent, WizardEffect, WizardEvent } from '@/domain/wizard/wizardEvent';
 import { reduceWizard } from '@/domain/wizard/wizardMachine';
@@ -98,7 +98,7 @@ export function createWizardService(
     const session = createSession({
       id: ports.randomSource.generateUuid(),
       deviceSerial: serial,
-      deviceLabel: getDistinctLabel(device),
+      deviceLabel: getDeviceLabel(device),
       hasRealSerial: device.hasRealSerial,
       vendor: findVendorByUsbId(device.vendorId),
       startedAt: Date.now(),

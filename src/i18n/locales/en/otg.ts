@@ -53,6 +53,10 @@ export const otg = {
       message:
         'The other phone is unplugged or restarting. It reconnects by itself when it is back.',
     },
+    unlisted: {
+      title: 'Not connected',
+      message: 'Connect the other phone, then open it again from the OTG tab.',
+    },
     requestingPermission: {
       title: 'Waiting for USB permission',
       message: 'Allow Sysdeck to access the attached device in the dialog on this phone.',
@@ -127,6 +131,10 @@ export const otgFailures: Record<OtgFailureReason, FailureText> = {
   adbServiceRefused: {
     cause: 'The other phone does not accept this in its current mode.',
     nextStep: 'Recovery usually has no shell, so start Android on it and try again.',
+  },
+  resultUnconfirmed: {
+    cause: 'Sysdeck could not confirm whether the lock state changed.',
+    nextStep: 'Start the other phone in its bootloader, whose screen shows the state.',
   },
   targetUnauthorized: {
     cause: 'The other phone has not allowed this connection.',

@@ -69,9 +69,9 @@ const messages = {
   },
   changed: {
     title: 'Bootloader unlocked',
-    body: '{{device}} reports that it is now unlocked. Its next start can take several minutes.',
+    body: '{{device}} reports that it is now unlocked.',
     title_lock: 'Bootloader locked',
-    body_lock: '{{device}} reports that it is now locked. Its next start can take several minutes.',
+    body_lock: '{{device}} reports that it is now locked.',
   },
   unchanged: {
     title: 'Not unlocked',
@@ -94,7 +94,7 @@ const messages = {
   },
   rebootFailed: {
     title: 'Restart failed',
-    body: '{{device}} did not confirm the restart. Check the cable, then start again.',
+    body: '{{device}} did not confirm the restart. If it reaches its bootloader, the wizard continues. Otherwise check the cable and start again.',
   },
   fastbootTimeout: {
     title: 'Fastboot not detected',
@@ -129,7 +129,6 @@ export const wizard = {
   sendOemCommand: 'Use the older command',
   continue: 'Continue',
   reboot: 'Restart into bootloader',
-  askAgain: 'Ask again',
   checkAgain: 'Check again',
   stopWaiting: 'Stop waiting',
   readAgain: 'Read again',
@@ -137,7 +136,6 @@ export const wizard = {
   dismiss: 'Close without a result',
   startAgain: 'Start again',
   cancel: 'Cancel wizard',
-  openPanel: 'Open Fastboot Panel',
   left: 'You can return to the wizard from the OTG tab',
   unknownDevice: 'This device is not known',
   unknownDeviceHint: 'Connect it, then start the wizard from its console or Fastboot Panel.',
@@ -168,13 +166,16 @@ export const wizard = {
       '{{device}} does not say whether OEM unlocking is on. Its bootloader is asked next.',
     lockWithoutAbility:
       'Sysdeck could not read whether OEM unlocking is on. If it is off, {{device}} cannot be unlocked again.',
+    noStateReport:
+      '{{device}} does not report its lock state. Tap “Stop waiting” once you have answered its prompt.',
     promptMayBeOpen: 'If {{device}} still shows its prompt, confirming it still erases everything.',
     readOnAttach:
       'Sysdeck reads the state again when {{device}} connects in fastboot or with USB debugging, which an erase turns off.',
     androidSource:
-      'This comes from Android, where root tools can fake it. The bootloader screen of {{device}} has the last word.',
+      'This comes from Android, where root tools can fake it. To be sure, look at the bootloader screen of {{device}}.',
     otherDevice:
       'A phone in fastboot attached without the serial number of {{device}}, so this wizard will not lock or unlock it. If it is your phone, start a new wizard from its Fastboot Panel.',
+    slowStart: 'The next start of {{device}} can take several minutes.',
     inBootloader: '{{device}} is in fastboot. You can restart it from its Fastboot Panel.',
   },
   checks: {
