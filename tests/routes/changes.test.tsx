@@ -213,7 +213,7 @@ describe('a second phone', () => {
     await advanceTime(1000);
 
     await act(async () => usb.detachTarget('pixel'));
-    await advanceTime(15_000);
+    await advanceTime(20_000);
 
     expect(screen.getByText(/Pixel 7 Pro reverts by itself/)).toBeOnTheScreen();
   });

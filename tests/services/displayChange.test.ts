@@ -155,3 +155,30 @@ test('refuses a reboot while the dialog is unanswered', async () => {
 
   expect(listHistory(services)).toHaveLength(1);
 });
+
+test.each([
+  ['refuse', 'failed'],
+  ['hang', 'timeout'],
+])(
+  'a change stays in History when fault mode %s fails its first read',
+  async (faultMode, status) => {
+    const { services, shell, phone } = createTestContext();
+    phone.state.faultMode = faultMode;
+
+    await Promise.allSettled([
+      services.displayChangeService.applyDisplayChange(shell, { density: 400 }),
+      jest.advanceTimersByTimeAsync(31_000),
+    ]);
+
+    expect(listHistory(services)).toMatchObject([{ command: 'wm density 400', status }]);
+  },
+);
+
+test('reports no failed revert between the deadline and the revert by the watchdog', async () => {
+  const { services, access } = await applyDensityOver480();
+
+  access.stopShizuku();
+  await jest.advanceTimersByTimeAsync(16_000);
+
+  expect(services.displayChangeService.outcomeStore.getState().outcome).toBeNull();
+});

@@ -34,7 +34,7 @@ interface Operation extends OperationOptions {
   runOperation: () => Promise<ShellResult>;
 }
 
-/** Both methods resolve on success and reject with an `OperationError` otherwise. */
+/** The `execute` methods resolve on success and reject with an `OperationError` otherwise. */
 export interface CommandExecutor {
   executeCommand(
     shell: DeviceShell,
@@ -43,6 +43,8 @@ export interface CommandExecutor {
   ): Promise<ShellResult>;
   /** For an action that is not a shell command: an Android API call, an upload, fastboot. */
   executeOperation(operation: Operation): Promise<ShellResult>;
+  /** Records that `error` kept `command` from starting, and rejects with `error`. */
+  recordFailure(shell: DeviceShell, command: string, error: unknown): Promise<never>;
 }
 
 async function isSuccessful(result: ShellResult, { verifyChange }: Operation): Promise<boolean> {
@@ -118,6 +120,11 @@ export function createCommandExecutor(historyStore: HistoryStore): CommandExecut
 
   return {
     executeOperation,
+    async recordFailure({ deviceSerial }, command, error) {
+      const runOperation = (): Promise<never> => Promise.reject(error);
+      await Promise.allSettled([executeOperation({ deviceSerial, command, runOperation })]);
+      throw error;
+    },
     executeCommand(shell, command, options = {}) {
       const { timeoutMs = COMMAND_TIMEOUT_MS, signal, onOutput, ...operationOptions } = options;
       return executeOperation({

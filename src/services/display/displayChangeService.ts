@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getRevertMarkerPath } from '@/domain/commands/displayCommands';
+import { buildSetDisplayCommand, getRevertMarkerPath } from '@/domain/commands/displayCommands';
 import type { DisplayOverrides } from '@/domain/display/displayState';
 import {
   isChangeInEffect,
@@ -88,8 +88,10 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
       }
       finishChange(change, { kind: 'reverted' });
     } catch (error) {
-      outcomeStore.setState({ outcome: { kind: 'revertFailed', error: toOperationError(error) } });
       if (isWatchdogPending) scheduleRevert(watchdogEndTime);
+      // The watchdog is about to revert, and the scheduled check reports whether it did.
+      if (isWatchdogPending && Date.now() >= change.deadline) return;
+      outcomeStore.setState({ outcome: { kind: 'revertFailed', error: toOperationError(error) } });
     }
   }
 
@@ -114,7 +116,11 @@ export function createDisplayChangeService(dependencies: Dependencies): DisplayC
     requested: Partial<DisplayOverrides>,
   ): Promise<void> {
     if (pendingDisplayStore.getState().change) throw new OperationError('displayChangePending');
-    const { physical, current } = await displayService.prepareDisplayChange(shell);
+    const { physical, current } = await displayService
+      .prepareDisplayChange(shell)
+      .catch((error: unknown) =>
+        executor.recordFailure(shell, buildSetDisplayCommand(requested), error),
+      );
     const change: PendingDisplayChange = {
       markerPath: getRevertMarkerPath(randomSource.generateUuid()),
       deviceSerial: shell.deviceSerial,

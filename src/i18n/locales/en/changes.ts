@@ -3,13 +3,14 @@ export const changes = {
   homeSection: 'Your changes',
   count_one: '{{count, number}} change',
   count_other: '{{count, number}} changes',
-  homeHint: 'Review or undo any of them',
-  homeEmptyHint: 'Anything you change can be undone here',
+  homeHint: 'Review or undo them',
+  homeEmptyHint: 'Undo changed settings and apps here',
   returnedCount_one: '{{count, number}} app came back',
   returnedCount_other: '{{count, number}} apps came back',
   empty: 'No changes',
   emptyAction: 'Back to the tools',
-  emptyHint: 'Everything is as it was before Sysdeck touched it.',
+  emptyHint:
+    'Settings that you change and apps that you remove are listed here. Installs and console commands are in History.',
   locked: 'Undoing display, Doze and app changes needs Shizuku or root.',
   groups: { returned: 'Came back', settings: 'Settings', apps: 'Apps' },
   names: {
