@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import {
   COMMAND_TIMEOUT_MS,
   hasExitedWithoutError,
@@ -12,6 +10,7 @@ import type { CommandRecord } from '@/domain/history/commandRecord';
 import { maskImeis } from '@/domain/history/maskImeis';
 import { truncateOutput } from '@/domain/history/storedOutput';
 import type { DeviceShell, RunOptions } from '@/ports/deviceShell';
+import { createKeyedLocks } from '@/services/keyedLocks';
 import type { HistoryStore } from '@/stores/historyStore';
 
 interface OperationOptions {
@@ -70,14 +69,7 @@ function completeRecord(
 }
 
 export function createCommandExecutor(historyStore: HistoryStore): CommandExecutor {
-  const resourceLocks = new Map<string, Mutex>();
-
-  function getResourceLock(deviceSerial: string | undefined, resourceKey: string): Mutex {
-    const lockKey = JSON.stringify([deviceSerial, resourceKey]);
-    const lock = resourceLocks.get(lockKey) ?? new Mutex();
-    resourceLocks.set(lockKey, lock);
-    return lock;
-  }
+  const getResourceLock = createKeyedLocks<string>();
 
   async function runRecord(record: CommandRecord, operation: Operation): Promise<ShellResult> {
     let result: ShellResult | undefined;
@@ -113,7 +105,7 @@ export function createCommandExecutor(historyStore: HistoryStore): CommandExecut
       durationMs: 0,
     });
     if (resourceKey === undefined) return runRecord(record, operation);
-    return getResourceLock(deviceSerial, resourceKey).runExclusive(() =>
+    return getResourceLock(JSON.stringify([deviceSerial, resourceKey])).runExclusive(() =>
       runRecord(record, operation),
     );
   }

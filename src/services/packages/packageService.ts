@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import { buildPackageCommand } from '@/domain/commands/packageCommands';
 import { OperationError } from '@/domain/failures/operationError';
 import type { AppEntry } from '@/domain/packages/appEntry';
@@ -17,6 +15,7 @@ import {
 } from '@/domain/packages/packageState';
 import { buildProtectionMap, type Protection } from '@/domain/packages/protection';
 import type { CoreServices } from '@/services/coreServices';
+import { createKeyedLocks } from '@/services/keyedLocks';
 import type { TargetDevice } from '@/services/targetDevice';
 import type { DebloatStore } from '@/stores/debloatStore';
 
@@ -54,13 +53,7 @@ export function createPackageService(
   const journal = createPackageJournal(debloatStore, snapshotStore);
   const { appPackageName } = ports.deviceInfo.getDeviceInfo();
   // Spans the reads around a command as well, which the executor's lock does not.
-  const deviceLocks = new Map<string | undefined, Mutex>();
-
-  function getDeviceLock({ shell }: TargetDevice): Mutex {
-    const lock = deviceLocks.get(shell.deviceSerial) ?? new Mutex();
-    deviceLocks.set(shell.deviceSerial, lock);
-    return lock;
-  }
+  const getDeviceLock = createKeyedLocks<string | undefined>();
 
   async function readProtections({ catalog }: TargetDevice): Promise<Map<string, Protection>> {
     return buildProtectionMap(appPackageName, await catalog.getRolePackages());
@@ -141,7 +134,7 @@ export function createPackageService(
   }
 
   function listApps(device: TargetDevice): Promise<ManagedApp[]> {
-    const lock = getDeviceLock(device);
+    const lock = getDeviceLock(device.shell.deviceSerial);
     // The list must not wait for a command that hangs. A later listing reconciles instead.
     if (lock.isLocked()) return readApps(device);
     return lock.runExclusive(async () => {
@@ -156,13 +149,13 @@ export function createPackageService(
     markRestored: ({ shell: { deviceSerial } }, app) =>
       journal.markRestored({ package: app.package, deviceSerial }, app.state),
     changePackage: (device, action, request) =>
-      getDeviceLock(device).runExclusive(async () => {
+      getDeviceLock(device.shell.deviceSerial).runExclusive(async () => {
         const entry = await readEntry(device, request.packageName);
         if (isActionResult(action, getPackageState(entry))) return;
         await runAction(device, action, request, entry);
       }),
     setPackageState: (device, targetState, request) =>
-      getDeviceLock(device).runExclusive(async () => {
+      getDeviceLock(device.shell.deviceSerial).runExclusive(async () => {
         let entry = await readEntry(device, request.packageName);
         if (getNextAction(getPackageState(entry), targetState) === 'restore') {
           // Refuses before the first command, so that the app is not left enabled.

@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import {
   buildGetGlobalSettingCommand,
   buildWriteGlobalSettingCommand,
@@ -17,6 +15,7 @@ import type { ShellChannel } from '@/ports/shellChannel';
 import type { PrivilegeService } from '@/services/access/privilegeService';
 import type { CommandExecutor } from '@/services/commands/commandExecutor';
 import { readCommandOutput } from '@/services/commands/readCommandOutput';
+import { createKeyedLocks } from '@/services/keyedLocks';
 import { isThisPhone } from '@/services/targetDevice';
 import type { SnapshotStore } from '@/stores/snapshotStore';
 
@@ -40,7 +39,7 @@ const ACCEPTED_WRITE: ShellResult = { termination: 'exited', exitCode: 0, stdout
 export function createGlobalSettingsService(dependencies: Dependencies): GlobalSettingsService {
   const { shellChannel, executor, privilegeService, snapshotStore } = dependencies;
   // Private DNS spans two keys, so whole calls are serialized, not single keys.
-  const writeLock = new Mutex();
+  const getDeviceLock = createKeyedLocks<string | undefined>();
 
   async function readSetting(shell: DeviceShell, key: string): Promise<string | null> {
     if (isThisPhone(shell)) return shellChannel.getGlobalSetting(key);
@@ -92,7 +91,7 @@ export function createGlobalSettingsService(dependencies: Dependencies): GlobalS
       return Object.fromEntries(await Promise.all(entries));
     },
     writeSettings: (shell, assignments) =>
-      writeLock.runExclusive(async () => {
+      getDeviceLock(shell.deviceSerial).runExclusive(async () => {
         const undoAssignments: SettingAssignment[] = [];
         for (const assignment of orderDnsAssignments(assignments)) {
           const previousValue = await readSetting(shell, assignment.key);
