@@ -106,3 +106,20 @@ test('the language chosen in Settings survives a reload', async ({ app, page }) 
 
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
 });
+
+test('the second tap of a double tap does not confirm the sheet', async ({ app, page }) => {
+  await SCREEN_STATES['app-detail'](app);
+  const button = await app.getControl('Disable').boundingBox();
+  // The paused clock keeps the taps within one double tap on a slow machine.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+
+  await page.mouse.click(button.x + button.width / 2, button.y + button.height / 2);
+  await page.clock.runFor(280);
+  await page.waitForTimeout(500);
+  await page.mouse.click(button.x + button.width / 2, button.y + button.height / 2);
+  await page.clock.resume();
+  await page.waitForTimeout(1000);
+
+  await expect(page.getByRole('heading', { name: 'Disable Settings?' })).toBeVisible();
+});

@@ -114,3 +114,20 @@ test.each([
 
   expect(jest.mocked(performAndroidHapticsAsync).mock.calls.length > 0).toBe(expectsFeedback);
 });
+
+test('offers Retry after a render error', async () => {
+  const context = createTestContext();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const getDeviceInfo = jest
+    .spyOn(context.ports.deviceInfo, 'getDeviceInfo')
+    .mockImplementation(() => {
+      throw new Error('deviceInfo is unavailable');
+    });
+  await renderApp('/', context);
+  getDeviceInfo.mockRestore();
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Tools')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});

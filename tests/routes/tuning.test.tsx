@@ -458,6 +458,20 @@ describe('History and Settings', () => {
     expect(screen.getAllByText(/^echo/)).toHaveLength(1);
   });
 
+  test('labels a bootloader command without a result as not confirmed', async () => {
+    const context = createContextWithRecords(1);
+    const [record] = listHistory(context.services);
+    context.services.historyStore.updateRecord({
+      ...record,
+      status: 'timeout',
+      failureReason: 'resultUnconfirmed',
+    });
+
+    await renderApp('/history', context);
+
+    expect(screen.getByText(/Not confirmed$/)).toBeOnTheScreen();
+  });
+
   test('deletes one entry from its detail screen', async () => {
     await renderApp('/history', createContextWithRecords(2));
 

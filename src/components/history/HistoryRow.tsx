@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import type { CommandRecord } from '@/domain/history/commandRecord';
+import { getRecordOutcome, type CommandRecord } from '@/domain/history/commandRecord';
 import { getCommandSummary } from '@/domain/history/recordText';
 import { useDeviceName } from '@/hooks/useDeviceName';
 import { useFormatters } from '@/providers/LanguageProvider';
@@ -15,8 +15,9 @@ export function HistoryRow({ record }: { record: CommandRecord }): ReactElement 
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormatters();
   const getDeviceName = useDeviceName();
-  const { icon, tone } = STATUS_APPEARANCE[record.status];
-  const statusLabel = t(`history.statuses.${record.status}`);
+  const outcome = getRecordOutcome(record);
+  const { icon, tone } = STATUS_APPEARANCE[outcome];
+  const statusLabel = t(`history.statuses.${outcome}`);
 
   function describeResult(): string {
     if (record.status === 'ok') return formatDuration(record.durationMs);

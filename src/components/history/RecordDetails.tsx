@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { Text } from '@/components/ui/Text';
 import type { FailureReason } from '@/domain/failures/failureReason';
-import type { CommandRecord } from '@/domain/history/commandRecord';
+import { getRecordOutcome, type CommandRecord } from '@/domain/history/commandRecord';
 import { useDeviceName } from '@/hooks/useDeviceName';
 import { useFormatters } from '@/providers/LanguageProvider';
 
@@ -38,14 +38,15 @@ export function RecordDetails({ record }: { record: CommandRecord }): ReactEleme
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormatters();
   const getDeviceName = useDeviceName();
+  const outcome = getRecordOutcome(record);
   const cause =
     record.failureReason &&
     t(`failures.${record.failureReason as FailureReason}.cause`, { defaultValue: '' });
   return (
     <>
       <StatusCard
-        {...STATUS_APPEARANCE[record.status]}
-        title={t(`history.statuses.${record.status}`)}
+        {...STATUS_APPEARANCE[outcome]}
+        title={t(`history.statuses.${outcome}`)}
         subtitle={cause}
       />
       <TextSection title={t('history.command')} text={record.command} />

@@ -15,7 +15,12 @@ export function AccentPicker(): ReactElement {
   const [settings, updateSettings] = useSettings();
   const scheme = useTheme().dark ? 'dark' : 'light';
   return (
-    <View role="radiogroup" aria-label={t('settings.accent')} style={styles.row}>
+    <View
+      collapsable={false}
+      role="radiogroup"
+      aria-label={t('settings.accent')}
+      style={styles.row}
+    >
       {ACCENT_NAMES.map((accent) => (
         <Touchable
           key={accent}

@@ -55,7 +55,9 @@ export function ScaleSlider({
       </View>
       <View style={styles.track}>
         <Slider
-          aria-label={label}
+          // The native slider does not convert `aria-*` props, and the web one reads only those.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: formatAnimationScale(scale) }}
           aria-valuemin={0}
           aria-valuemax={ANIMATION_SCALE_STEPS.length - 1}
           aria-valuenow={stepIndex}

@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { useFeedbackStore } from '@/providers/FeedbackProvider';
 import { MOTION_DURATION_MS, spacing } from '@/theme/spacing';
 import { usePalette } from '@/theme/theme';
@@ -29,6 +30,7 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const feedbackStore = useFeedbackStore();
   const id = useId();
+  const isGuarded = useTapGuard();
   const isTopOverlay = useStore(feedbackStore, ({ overlayIds }) => overlayIds.at(-1) === id);
   const handleBackPress = useEffectEvent(onBackPress);
 
@@ -74,6 +76,8 @@ export function Overlay({
           <Pressable aria-hidden tabIndex={-1} onPress={onScrimPress} style={styles.scrim} />
         </Animated.View>
         {children}
+        {/* Catches the second tap of a double tap, which would land on the confirm button. */}
+        {isGuarded && <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} />}
       </View>
     </Portal>
   );

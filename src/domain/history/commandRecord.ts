@@ -22,3 +22,10 @@ export type CommandStatus = CommandRecord['status'];
 export function isUnfinished({ status }: CommandRecord): boolean {
   return status === 'queued' || status === 'running';
 }
+
+export type RecordOutcome = CommandStatus | 'unconfirmed';
+
+/** A bootloader command whose result could not be read is stored as `timeout`. */
+export function getRecordOutcome({ status, failureReason }: CommandRecord): RecordOutcome {
+  return failureReason === 'resultUnconfirmed' ? 'unconfirmed' : status;
+}

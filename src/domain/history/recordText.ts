@@ -1,6 +1,6 @@
 import { joinOutputStreams } from '@/domain/commands/shellResult';
 
-import type { CommandRecord } from './commandRecord';
+import { getRecordOutcome, type CommandRecord } from './commandRecord';
 
 /** The last line of a script is the change itself. The lines before it start the watchdog. */
 export function getCommandSummary({ command }: CommandRecord): string {
@@ -15,7 +15,7 @@ export function formatRecordText(record: CommandRecord): string {
   return [
     `$ ${record.command}`,
     joinOutputStreams(record),
-    `# ${record.status}${exitCode}, ${record.durationMs} ms, ${startedAt}, ${device}`,
+    `# ${getRecordOutcome(record)}${exitCode}, ${record.durationMs} ms, ${startedAt}, ${device}`,
   ]
     .filter(Boolean)
     .join('\n');

@@ -7,6 +7,7 @@ export const history = {
     ok: 'Succeeded',
     failed: 'Failed',
     timeout: 'Timed out',
+    unconfirmed: 'Not confirmed',
   },
   empty: 'No commands yet',
   emptyHint: 'Every change that Sysdeck makes is listed here, with its exact command and result.',
