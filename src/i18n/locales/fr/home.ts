@@ -1,0 +1,81 @@
+export const home = {
+  device: '{{model}} · Android {{androidVersion}}',
+  channels: { none: 'Aucun accès privilégié', shizuku: 'Shizuku', root: 'Root' },
+  connected: 'Connecté. Tous les outils sont prêts.',
+  notConnected: 'Démarrez Shizuku ou utilisez le root pour accéder à tous les outils.',
+  secureSettingsOnly:
+    'Les animations, le DNS et la batterie adaptative fonctionnent. Pour le reste, démarrez Shizuku ou utilisez le root.',
+  console: 'Console de ce téléphone',
+  tools: 'Outils',
+  mixedScales: 'Mixte',
+  blocksAds: '{{name}} · anti-pub',
+  adaptiveOn: 'Adaptative',
+  adaptiveOff: 'Non adaptative',
+  bootModes: 'Recovery, fastboot',
+  unreadableData: {
+    message_one:
+      '{{count}} élément enregistré est illisible et a été mis de côté. Tout le reste est intact.',
+    message_other:
+      '{{count}} éléments enregistrés sont illisibles et ont été mis de côté. Tout le reste est intact.',
+    review: 'Examiner',
+    title: 'Données illisibles',
+    copy: 'Copier en texte',
+    delete: 'Supprimer définitivement',
+  },
+};
+
+export const access = {
+  title: 'Accès',
+  shizuku: {
+    title: 'Shizuku',
+    installed: 'Installé',
+    notInstalled: 'Non installé',
+    installHint: 'Téléchargez l’appli Shizuku sur Google Play ou shizuku.rikka.app',
+    version: 'Version {{version}}',
+    withoutApp: 'Fourni par Sui ou un fork',
+    running: 'Démarré',
+    notRunning: 'Arrêté',
+    startHint:
+      'Démarrez-le dans Shizuku avec le débogage sans fil, y compris après chaque redémarrage',
+    startedOverAdb: 'Démarré via ADB',
+    startedAsRoot: 'Démarré en root',
+    granted: 'Autorisation accordée',
+    notGranted: 'Aucune autorisation',
+    permissionHint: 'Autorisez Sysdeck à utiliser Shizuku',
+    grantedHint: 'Sysdeck peut utiliser Shizuku',
+    deniedHint:
+      'Shizuku ne posera plus la question. Ouvrez-le et activez Sysdeck sous « Applications autorisées ».',
+    request: 'Demander l’autorisation',
+    requestFailed: 'Autorisation non demandée',
+    open: 'Ouvrir Shizuku',
+  },
+  root: {
+    title: 'Root',
+    check: 'Vérifier le root',
+    unchecked: 'Non vérifié',
+    uncheckedHint: 'Votre gestionnaire root affichera une demande',
+    checking: 'Vérification',
+    checkingHint: 'Répondez à la demande de votre gestionnaire root',
+    available: 'Disponible',
+    availableHint: 'Utilisé si Shizuku est indisponible',
+    unavailable: 'Aucun accès root',
+    unavailableHint: 'Non rooté ou accès refusé',
+    confirmed: 'Accès root confirmé',
+  },
+  vendorOptions: {
+    xiaomi: 'Activez « Débogage USB (paramètres de sécurité) », puis redémarrez le téléphone.',
+    oppo: 'Activez « Désactiver la surveillance des autorisations », ou « Désactiver l’optimisation du système » sur les versions récentes.',
+    meizu: 'Désactivez « Protection des paiements Flyme ».',
+  },
+  secureSettings: {
+    title: 'Paramètres sécurisés',
+    granted: 'Accès accordé',
+    notGranted: 'Non accordé',
+    hint: 'Les animations et le DNS restent réglables quand Shizuku est arrêté',
+    grant: 'Accorder',
+    copy: 'Copier la commande',
+    adbHint: 'Connectez ce téléphone à un ordinateur et exécutez ceci une fois :',
+    grantSucceeded: 'Accès aux paramètres sécurisés accordé',
+    grantFailed: 'Accès non accordé',
+  },
+};

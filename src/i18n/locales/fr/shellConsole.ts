@@ -1,0 +1,47 @@
+export const shellConsole = {
+  title: 'Console',
+  locked: 'La console nécessite Shizuku ou le root.',
+  view: 'Vue',
+  views: { console: 'Console', variables: 'Variables' },
+  channels: { shizuku: 'Ce téléphone, via Shizuku', root: 'Ce téléphone, en root' },
+  input: 'Commande shell',
+  inputErrors: {
+    empty: 'Saisissez une commande, comme getprop.',
+    tooLong:
+      'Cette commande est trop longue. La limite est de 4 000 octets, soit à peu près autant de lettres.',
+    nulCharacter: 'Ce texte contient un caractère NUL invisible. Saisissez à nouveau la commande.',
+    desktopCommand:
+      'Cette commande est destinée à un ordinateur. Seules les commandes « adb shell » s’exécutent ici.',
+  },
+  run: 'Exécuter',
+  stop: 'Arrêter',
+  copyOutput: 'Copier la sortie',
+  clearOutput: 'Effacer la sortie',
+  showLatest: 'Dernière sortie',
+  output: 'Sortie de la console',
+  emptyOutput: 'Les commandes s’exécutent sur {{name}} et s’arrêtent après 30 secondes.',
+  truncated: 'Le début de la sortie a été supprimé',
+  running: 'Exécution…',
+  terminations: {
+    exited: 'terminée, code de sortie inconnu',
+    timeout: 'expirée',
+    aborted: 'arrêtée',
+    disconnected: 'connexion perdue',
+  },
+  quick: { getprop: 'getprop', model: 'Modèle', battery: 'Batterie', reboot: 'Redémarrer' },
+  recent: {
+    title: 'Commandes récentes',
+    empty: 'Les commandes que vous exécutez s’affichent ici.',
+    clear: 'Effacer la liste',
+  },
+  variables: {
+    search: 'Rechercher une variable',
+    count_one: '{{count, number}} variable',
+    count_other: '{{count, number}} variables',
+    emptyValue: '(vide)',
+    copyHint: 'Copie le nom et la valeur',
+    none: 'Aucune variable indiquée',
+    noMatches: 'Aucune variable trouvée',
+    noMatchesHint: 'La recherche porte sur les noms et les valeurs.',
+  },
+};
