@@ -1,0 +1,47 @@
+export const shellConsole = {
+  title: 'Konsole',
+  locked: 'Für die Konsole brauchst du Shizuku oder Root.',
+  view: 'Ansicht',
+  views: { console: 'Konsole', variables: 'Variablen' },
+  channels: { shizuku: 'Dieses Handy, über Shizuku', root: 'Dieses Handy, als Root' },
+  input: 'Shell-Befehl',
+  inputErrors: {
+    empty: 'Gib einen Befehl ein, etwa getprop.',
+    tooLong:
+      'Dieser Befehl ist zu lang. Das Limit liegt bei 4.000 Byte, also etwa ebenso vielen Zeichen.',
+    nulCharacter: 'Dieser Text enthält ein unsichtbares NUL-Zeichen. Tippe den Befehl neu ein.',
+    desktopCommand:
+      'Dieser Befehl ist für einen Computer gedacht. Hier laufen nur „adb shell“-Befehle.',
+  },
+  run: 'Ausführen',
+  stop: 'Stoppen',
+  copyOutput: 'Ausgabe kopieren',
+  clearOutput: 'Ausgabe löschen',
+  showLatest: 'Neueste Ausgabe',
+  output: 'Konsolenausgabe',
+  emptyOutput: 'Befehle werden nach 30 Sekunden gestoppt. Sie laufen auf: {{name}}.',
+  truncated: 'Ältere Ausgabe wurde verworfen',
+  running: 'Läuft…',
+  terminations: {
+    exited: 'beendet, Exit-Code unbekannt',
+    timeout: 'Timeout',
+    aborted: 'gestoppt',
+    disconnected: 'Verbindung getrennt',
+  },
+  quick: { getprop: 'getprop', model: 'Modell', battery: 'Akku', reboot: 'Neustart' },
+  recent: {
+    title: 'Letzte Befehle',
+    empty: 'Hier erscheinen Befehle, die du ausführst.',
+    clear: 'Liste löschen',
+  },
+  variables: {
+    search: 'Variablen suchen',
+    count_one: '{{count, number}} Variable',
+    count_other: '{{count, number}} Variablen',
+    emptyValue: '(leer)',
+    copyHint: 'Kopiert Name und Wert',
+    none: 'Keine Variablen gemeldet',
+    noMatches: 'Keine passenden Variablen',
+    noMatchesHint: 'Gesucht wird in Namen und Werten.',
+  },
+};
