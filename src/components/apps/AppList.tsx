@@ -29,7 +29,6 @@ interface AppListProps {
   onClearCriteria: () => void;
 }
 
-/** Not a FlashList, which renders every row once its screen is hidden with `display: none`. */
 export function AppList(props: AppListProps): ReactElement {
   const { device, apps, criteria, selectedNames, isSelecting, onToggle, onClearCriteria } = props;
   const { t } = useTranslation();
