@@ -14,7 +14,7 @@ const scenarioArbitrary = fc.record({
   steps: fc.array(
     fc.record({
       action: fc.oneof(
-        { weight: 12, arbitrary: fc.constant('proceed') },
+        { weight: 12, arbitrary: fc.constant('advanceWizard') },
         { weight: 2, arbitrary: fc.constantFrom('confirmPrompt', 'tapConfirm') },
         {
           weight: 4,
@@ -55,7 +55,7 @@ async function createUser(targetId, isUnlocked) {
     if (target.lockPrompt.getSubject()) target.lockPrompt.answerPrompt(answer);
   }
 
-  async function proceed() {
+  async function advanceWizard() {
     const session = getSession();
     if (!target.getState().isPluggedIn) return usb.attachTarget(targetId);
     if (session.message === 'waitingForKeys') return answerPrompt('confirm');
@@ -70,7 +70,7 @@ async function createUser(targetId, isUnlocked) {
   }
 
   const actions = {
-    proceed,
+    advanceWizard,
     tapConfirm,
     confirmPrompt: () => answerPrompt('confirm'),
     declinePrompt: () => answerPrompt('decline'),
