@@ -12,7 +12,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen variant="tab" title={t('tabs.settings')}>
+    <Screen variant="tab" title={t('settings.title')}>
       <ScrollBody>
         <AppearanceSection />
         <SafetySection />

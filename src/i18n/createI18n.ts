@@ -1,8 +1,11 @@
 import { createInstance, type i18n } from 'i18next';
 
-import { LANGUAGES, type Settings } from '@/domain/settings/settings';
+import { LANGUAGES, type Language, type Settings } from '@/domain/settings/settings';
 
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,6 +14,13 @@ declare module 'i18next' {
 }
 
 const FALLBACK_LANGUAGE = 'en';
+
+const RESOURCES: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  es: { translation: es },
+  fr: { translation: fr },
+  de: { translation: de },
+};
 
 /** Keeps the system's region, such as `en-GB`, because dates and numbers depend on it. */
 export function resolveLanguageTag(setting: Settings['language'], systemTags: string[]): string {
@@ -24,7 +34,7 @@ export function createI18n(languageTag: string): i18n {
   void instance.init({
     lng: languageTag,
     fallbackLng: FALLBACK_LANGUAGE,
-    resources: { en: { translation: en } },
+    resources: RESOURCES,
     initAsync: false,
     // React escapes text itself.
     interpolation: { escapeValue: false },

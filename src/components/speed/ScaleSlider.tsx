@@ -103,7 +103,7 @@ export function ScaleLegend(): ReactElement {
           maxFontSizeMultiplier={1.2}
           style={styles.stepCell}
         >
-          {step === 0 ? t('common.off') : formatNumber(step)}
+          {step === 0 ? t('speed.offTick') : formatNumber(step)}
         </Text>
       ))}
     </View>

@@ -50,7 +50,7 @@ export const tabs = {
   apps: 'Apps',
   otg: 'OTG',
   history: 'Verlauf',
-  settings: 'Einstellungen',
+  settings: 'Optionen',
 };
 
 export const units = {

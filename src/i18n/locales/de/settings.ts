@@ -1,4 +1,5 @@
 export const settings = {
+  title: 'Einstellungen',
   appearance: 'Darstellung',
   theme: 'Design',
   themes: { system: 'System', light: 'Hell', dark: 'Dunkel' },

@@ -6,6 +6,7 @@ export const speed = {
     transition_animation_scale: 'Übergang',
     animator_duration_scale: 'Animator',
   },
+  offTick: 'Aus',
   allOff: 'Alle aus',
   allScale: 'Alle {{scale}}',
   animationsChanged: 'Animationstempo geändert',

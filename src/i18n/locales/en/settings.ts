@@ -1,4 +1,5 @@
 export const settings = {
+  title: 'Settings',
   appearance: 'Appearance',
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },

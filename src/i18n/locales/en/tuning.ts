@@ -6,6 +6,7 @@ export const speed = {
     transition_animation_scale: 'Transition',
     animator_duration_scale: 'Animator',
   },
+  offTick: 'Off',
   allOff: 'All off',
   allScale: 'All {{scale}}',
   animationsChanged: 'Animation speed changed',

@@ -1,4 +1,5 @@
 export const settings = {
+  title: 'Ajustes',
   appearance: 'Apariencia',
   theme: 'Tema',
   themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },

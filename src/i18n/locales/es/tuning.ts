@@ -6,6 +6,7 @@ export const speed = {
     transition_animation_scale: 'Transición',
     animator_duration_scale: 'Duración',
   },
+  offTick: 'No',
   allOff: 'Ninguna',
   allScale: 'Todas {{scale}}',
   animationsChanged: 'Velocidad de animación cambiada',

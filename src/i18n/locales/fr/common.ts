@@ -26,7 +26,7 @@ export const common = {
   needsAccess: 'Accès requis',
   notOpened: 'Ouverture impossible',
   notUndone: 'État non rétabli',
-  off: 'Désact.',
+  off: 'Désactivé',
   on: 'Activé',
   openDeveloperOptions: 'Options pour les développeurs',
   progress: '{{completedCount, number}} sur {{totalCount, number}}',

@@ -1,4 +1,5 @@
 export const settings = {
+  title: 'Paramètres',
   appearance: 'Apparence',
   theme: 'Thème',
   themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },

@@ -6,6 +6,7 @@ export const speed = {
     transition_animation_scale: 'Transitions',
     animator_duration_scale: 'Durée',
   },
+  offTick: 'Non',
   allOff: 'Aucune',
   allScale: 'Tout {{scale}}',
   animationsChanged: 'Vitesse des animations modifiée',
