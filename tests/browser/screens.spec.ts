@@ -20,26 +20,25 @@ const LAYOUT_VARIANTS = {
 /** Leaves a picture in `test-results/screens` for review. */
 async function showState(app, stateName, variantName) {
   await SCREEN_STATES[stateName](app);
+  // A phone has no hover state.
+  await app.page.mouse.move(0, 0);
   await app.page.waitForTimeout(TRANSITION_DURATION_MS);
   await app.page.screenshot({ path: `test-results/screens/${variantName}/${stateName}.png` });
 }
 
 /** Runs in the page. Text in a horizontal scroller and text with an ellipsis may overflow. */
 function listOverflowingTexts() {
-  function mayOverflow(element) {
+  function isClipped(textBounds, element) {
     if (!element) return false;
     const { overflowX, textOverflow } = getComputedStyle(element);
-    const isExempt =
-      overflowX === 'auto' || textOverflow === 'ellipsis' || element.ariaHidden === 'true';
-    return isExempt || mayOverflow(element.parentElement);
+    if (overflowX === 'auto' || textOverflow === 'ellipsis') return false;
+    const { left, right } = element.getBoundingClientRect();
+    const isOutside = textBounds.left < left - 1 || textBounds.right > right + 1;
+    return (overflowX === 'hidden' && isOutside) || isClipped(textBounds, element.parentElement);
   }
   return [...document.querySelectorAll('[dir="auto"]')]
-    .filter(
-      (element) =>
-        element.getBoundingClientRect().right > innerWidth ||
-        element.scrollWidth > element.clientWidth + 1,
-    )
-    .filter((element) => !mayOverflow(element))
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+    .filter((element) => isClipped(element.getBoundingClientRect(), element))
     .map((element) => element.textContent);
 }
 

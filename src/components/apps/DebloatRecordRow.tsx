@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
 import { isRemovalReversed, type DebloatRecord } from '@/domain/packages/debloatRecord';
 import type { PackageState } from '@/domain/packages/packageState';
 import { useAreAppActionsLocked } from '@/hooks/useApps';
 import type { Operation } from '@/hooks/useOperation';
 import { useFormatters } from '@/providers/LanguageProvider';
 import type { TargetDevice } from '@/services/targetDevice';
-import { spacing } from '@/theme/spacing';
 
 import { AppIcon } from './AppIcon';
 
@@ -38,20 +36,19 @@ export function DebloatRecordRow(props: DebloatRecordRowProps): ReactElement {
 
   const outcome = renderOutcome();
   return (
-    <Row
+    <ActionRow
       leading={<AppIcon device={device} app={record} size={40} />}
       title={record.label}
       titleVariant={record.label === record.package ? 'monoRow' : 'row'}
       subtitle={`${t(`apps.history.actions.${record.action}`)} · ${formatTime(record.at)}`}
       badge={outcome}
-      trailing={
+      action={
         !outcome && (
           <Button
             variant="tonal"
             label={t('apps.actions.restore')}
             disabled={isLocked || restore.isPending}
             isBusy={restore.pendingInput?.id === record.id}
-            style={styles.button}
             onPress={() => restore.startOperation(record)}
           />
         )
@@ -59,7 +56,3 @@ export function DebloatRecordRow(props: DebloatRecordRowProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { maxWidth: '45%', paddingHorizontal: spacing.md },
-});

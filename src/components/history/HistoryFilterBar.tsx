@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Pill, PillRow } from '@/components/ui/Pills';
-import { SearchField } from '@/components/ui/SearchField';
+import { FilterBar } from '@/components/ui/FilterBar';
+import { Pill } from '@/components/ui/Pills';
 import type { HistoryFilter } from '@/domain/history/historyFilter';
-import { spacing } from '@/theme/spacing';
 
 interface HistoryFilterBarProps {
   filter: HistoryFilter;
@@ -16,45 +14,32 @@ interface HistoryFilterBarProps {
 export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          placeholder={t('history.search')}
-          value={filter.text}
-          onChangeText={(text) => onChange({ ...filter, text })}
-        />
-      </View>
-      <PillRow>
+    <FilterBar
+      placeholder={t('history.search')}
+      value={filter.text}
+      onChangeText={(text) => onChange({ ...filter, text })}
+    >
+      <Pill
+        label={t('common.all')}
+        isSelected={filter.target === 'all' && filter.status === 'all'}
+        onPress={() => onChange({ ...filter, target: 'all', status: 'all' })}
+      />
+      {(['local', 'otg'] as const).map((target) => (
         <Pill
-          label={t('common.all')}
-          isSelected={filter.target === 'all' && filter.status === 'all'}
-          onPress={() => onChange({ ...filter, target: 'all', status: 'all' })}
+          key={target}
+          label={t(target === 'local' ? 'common.thisPhone' : 'tabs.otg')}
+          isSelected={filter.target === target}
+          onPress={() => onChange({ ...filter, target: filter.target === target ? 'all' : target })}
         />
-        {(['local', 'otg'] as const).map((target) => (
-          <Pill
-            key={target}
-            label={t(target === 'local' ? 'common.thisPhone' : 'tabs.otg')}
-            isSelected={filter.target === target}
-            onPress={() =>
-              onChange({ ...filter, target: filter.target === target ? 'all' : target })
-            }
-          />
-        ))}
-        {(['failed', 'timeout', 'ok', 'running'] as const).map((status) => (
-          <Pill
-            key={status}
-            label={t(`history.statuses.${status}`)}
-            isSelected={filter.status === status}
-            onPress={() =>
-              onChange({ ...filter, status: filter.status === status ? 'all' : status })
-            }
-          />
-        ))}
-      </PillRow>
-    </>
+      ))}
+      {(['failed', 'timeout', 'ok', 'running'] as const).map((status) => (
+        <Pill
+          key={status}
+          label={t(`history.statuses.${status}`)}
+          isSelected={filter.status === status}
+          onPress={() => onChange({ ...filter, status: filter.status === status ? 'all' : status })}
+        />
+      ))}
+    </FilterBar>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});

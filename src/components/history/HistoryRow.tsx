@@ -37,7 +37,7 @@ export function HistoryRow({ record }: { record: CommandRecord }): ReactElement 
       title={title}
       titleVariant="monoRow"
       subtitle={subtitle}
-      numberOfLines={1}
+      numberOfLines={2}
       onPress={() => router.navigate(`/history/${record.id}`)}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme/spacing';
 import type { TextVariant } from '@/theme/typography';
 
@@ -33,8 +34,9 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { variant = 'stack', title, subtitle, subtitleVariant = 'caption', badge, actions } = props;
   const { t } = useTranslation();
   const isTab = variant === 'tab';
+  const isShort = useIsShortWindow();
   return (
-    <View style={[styles.header, isTab && styles.tabHeader]}>
+    <View style={[styles.header, isTab && styles.tabHeader, isShort && styles.shortHeader]}>
       {!isTab && (
         <IconButton
           icon="arrow-left"
@@ -47,7 +49,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
         <View style={styles.heading}>
           {!!title && (
             <Text
-              variant={isTab ? 'largeTitle' : 'title'}
+              variant={isTab && !isShort ? 'largeTitle' : 'title'}
               role="heading"
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  shortHeader: { minHeight: 52, paddingTop: 2, paddingBottom: 2 },
   heading: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

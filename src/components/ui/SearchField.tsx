@@ -8,11 +8,10 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {

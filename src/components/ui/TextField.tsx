@@ -46,7 +46,6 @@ export function TextField({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        disableFullscreenUI
         placeholderTextColor={palette.textTertiary}
         cursorColor={palette.accent}
         selectionHandleColor={palette.accent}

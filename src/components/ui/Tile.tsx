@@ -43,7 +43,7 @@ export function Tile({
         {badge}
       </View>
       <Text variant="rowStrong">{title}</Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      <Text variant="caption" color="textSecondary" numberOfLines={3}>
         {subtitle}
       </Text>
     </Touchable>

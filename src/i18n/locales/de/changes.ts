@@ -15,8 +15,8 @@ export const changes = {
     'Um Änderungen an Display, Doze und Apps rückgängig zu machen, brauchst du Shizuku oder Root.',
   groups: { returned: 'Wieder da', settings: 'Einstellungen', apps: 'Apps' },
   names: {
-    window_animation_scale: 'Fensteranimationen',
-    transition_animation_scale: 'Übergangsanimationen',
+    window_animation_scale: 'Fenster-Animationen',
+    transition_animation_scale: 'Übergangs-Animationen',
     animator_duration_scale: 'Animator-Dauer',
     display: 'Auflösung und Dichte',
     dns: 'Privates DNS',
