@@ -18,7 +18,7 @@ export function AdaptiveBatterySection(): ReactElement {
         {(isEnabled) => (
           <Card>
             <SwitchRow
-              leading={<IconTile icon="battery-heart" tone="success" />}
+              leading={<IconTile icon="battery-heart-variant" tone="success" />}
               title={t('battery.adaptive')}
               subtitle={t('battery.adaptiveHint')}
               isOn={isEnabled}

@@ -62,7 +62,7 @@ export function BatteryToolCard(): ReactElement {
   const { data: isAdaptive, isSuccess } = useAdaptiveBattery();
   return (
     <ToolCard
-      icon="battery-heart"
+      icon="battery-heart-variant"
       tone="success"
       title={t('battery.title')}
       value={isSuccess ? t(isAdaptive ? 'home.adaptiveOn' : 'home.adaptiveOff') : undefined}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
 
 import { Card, CardContent } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -74,7 +75,9 @@ export function AboutSection(): ReactElement {
     <Section title={t('settings.about')}>
       <Card>
         <Row
-          leading={<IconTile icon="tune-vertical-variant" />}
+          leading={
+            <Image source={require('../../../assets/logo.png')} alt="" style={styles.logo} />
+          }
           title={t('common.appName')}
           subtitle={t('settings.version', { version: appVersion })}
         />
@@ -87,3 +90,7 @@ export function AboutSection(): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  logo: { width: 40, height: 40 },
+});
