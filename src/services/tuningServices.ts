@@ -48,7 +48,7 @@ export function createTuningServices(core: CoreServices): TuningServices {
     dnsProviderStore: createUserListStore(storage, 'dnsProviders', dnsProviderSchema),
     pendingDisplayStore,
     globalSettingsService,
-    animationService: createAnimationService(globalSettingsService),
+    animationService: createAnimationService(globalSettingsService, snapshotStore),
     displayService,
     displayChangeService: createDisplayChangeService({
       displayService,

@@ -131,6 +131,19 @@ test('does not list a value that was changed back', async () => {
   expect((await readChanges(services)).changes).toEqual([]);
 });
 
+test.each([[[1]], [[0, 1]]])(
+  'does not list scales %j as a change from the stored 1.0',
+  async (scales) => {
+    const { services, shell, phone } = createTestContext();
+    phone.state.settings.window_animation_scale = '1.0';
+
+    for (const scale of scales)
+      await services.animationService.applyScales(shell, { window_animation_scale: scale });
+
+    expect((await readChanges(services)).changes).toEqual([]);
+  },
+);
+
 test('lists a display change again when its undo is not kept', async () => {
   const { services } = createTestContext();
   await applyKeptDisplayChange(services, { density: 400 });
